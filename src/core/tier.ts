@@ -1,0 +1,60 @@
+import { DEFAULT_SETTINGS } from './settings';
+import type { Settings } from './settings';
+import { DEFAULT_SOUND } from './timeframes';
+import type { TimeframeConfig, TimeframeId } from './timeframes';
+
+export type TimeframePatch = Partial<Pick<TimeframeConfig, 'enabled' | 'offsetSec' | 'sound'>>;
+
+/** A change that the user asks for. It is data, so a locked one can wait for a purchase. */
+export type Edit =
+  | { kind: 'settings'; patch: Partial<Settings> }
+  | { kind: 'timeframe'; id: TimeframeId; patch: TimeframePatch };
+
+const { format, skin, timerColor, accentColor } = DEFAULT_SETTINGS;
+const FREE_LOOK = { format, skin, timerColor, accentColor };
+
+export function needsPro(edit: Edit, configs: readonly TimeframeConfig[]): boolean {
+  if (edit.kind === 'settings') {
+    const patch: Record<string, unknown> = edit.patch;
+    return Object.entries(FREE_LOOK).some(([key, free]) => key in patch && patch[key] !== free);
+  }
+  const { enabled, sound = DEFAULT_SOUND } = edit.patch;
+  const addsAnother = !!enabled && configs.some((row) => row.enabled && row.id !== edit.id);
+  return addsAnother || sound !== DEFAULT_SOUND;
+}
+
+/** The settings in force. The stored Pro choices are masked, not erased, so they come back. */
+export function settingsForTier(settings: Settings, isPro: boolean): Settings {
+  return isPro ? settings : { ...settings, ...FREE_LOOK };
+}
+
+/** The rows in force, with the stored sounds masked in the same way. */
+export function configsForTier(configs: TimeframeConfig[], isPro: boolean): TimeframeConfig[] {
+  return isPro ? configs : configs.map((row) => ({ ...row, sound: DEFAULT_SOUND }));
+}
+
+/** The enabled row edited last. Ties go to the main timeframe, then to the largest. */
+function lastChanged(configs: readonly TimeframeConfig[], main: TimeframeId): TimeframeId | null {
+  const [first] = configs
+    .filter((row) => row.enabled)
+    .sort(
+      (a, b) =>
+        Date.parse(b.updatedAt) - Date.parse(a.updatedAt) ||
+        Number(b.id === main) - Number(a.id === main) ||
+        b.periodSec - a.periodSec,
+    );
+  return first?.id ?? null;
+}
+
+/** The main timeframe stays until it is turned off and another is on. */
+export function pickMain(configs: readonly TimeframeConfig[], main: TimeframeId): TimeframeId {
+  const stillOn = configs.some((row) => row.id === main && row.enabled);
+  return stillOn ? main : (lastChanged(configs, main) ?? main);
+}
+
+/** The lapse rule. It is no edit by the user, so `updatedAt` stays. */
+export function keepOneTimeframe(configs: TimeframeConfig[], main: TimeframeId): TimeframeConfig[] {
+  if (configs.filter((row) => row.enabled).length <= 1) return configs;
+  const survivor = lastChanged(configs, main);
+  return configs.map((row) => ({ ...row, enabled: row.id === survivor }));
+}

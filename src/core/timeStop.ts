@@ -1,0 +1,62 @@
+import { TIME_STOP_ALERT_ID } from './alertRequest';
+import { wholeSecond } from './candles';
+
+export const PRESETS_SEC = [30, 60, 120, 180, 300, 600] as const;
+export const MIN_DURATION_SEC = 10;
+export const MAX_DURATION_SEC = 14_400;
+
+export const TIME_STOP_STATES = ['idle', 'running', 'done', 'cancelled'] as const;
+
+export interface TimeStop {
+  id: string;
+  durationSec: number;
+  startedAt: number;
+  deadline: number;
+  state: (typeof TIME_STOP_STATES)[number];
+  notificationId: string | null;
+}
+
+export const NO_TIME_STOP: TimeStop = {
+  id: '',
+  durationSec: MIN_DURATION_SEC,
+  startedAt: 0,
+  deadline: 0,
+  state: 'idle',
+  notificationId: null,
+};
+
+export function durationFault(durationSec: number): 'tooShort' | 'tooLong' | null {
+  if (durationSec < MIN_DURATION_SEC) return 'tooShort';
+  return durationSec > MAX_DURATION_SEC ? 'tooLong' : null;
+}
+
+/** Counts from the second on the clock at the tap, so the deadline is a whole second too. */
+export function beginTimeStop(id: string, durationSec: number, nowMs: number): TimeStop {
+  const fault = durationFault(durationSec);
+  if (fault) throw new RangeError(`A Time Stop of ${durationSec} s is refused: ${fault}`);
+  const startedAt = wholeSecond(nowMs);
+  const deadline = startedAt + durationSec * 1000;
+  return {
+    id,
+    durationSec,
+    startedAt,
+    deadline,
+    state: 'running',
+    notificationId: TIME_STOP_ALERT_ID,
+  };
+}
+
+export function canExtend(timer: TimeStop): boolean {
+  return timer.state === 'running' && timer.durationSec < MAX_DURATION_SEC;
+}
+
+export function addMinute(timer: TimeStop): TimeStop {
+  if (!canExtend(timer)) return timer;
+  const durationSec = Math.min(timer.durationSec + 60, MAX_DURATION_SEC);
+  const deadline = timer.deadline + (durationSec - timer.durationSec) * 1000;
+  return { ...timer, durationSec, deadline };
+}
+
+export function finishIfDue(timer: TimeStop, nowMs: number): TimeStop {
+  return timer.state === 'running' && nowMs >= timer.deadline ? { ...timer, state: 'done' } : timer;
+}

@@ -1,0 +1,86 @@
+export const ZONES = [
+  'device',
+  'utc',
+  'seoul',
+  'tokyo',
+  'singapore',
+  'london',
+  'new_york',
+] as const;
+export type Zone = (typeof ZONES)[number];
+
+const IANA_NAMES: Record<Exclude<Zone, 'device'>, string> = {
+  utc: 'UTC',
+  seoul: 'Asia/Seoul',
+  tokyo: 'Asia/Tokyo',
+  singapore: 'Asia/Singapore',
+  london: 'Europe/London',
+  new_york: 'America/New_York',
+};
+
+export const DAY_MS = 86_400_000;
+
+/** Zones change their offset only on a UTC quarter hour. */
+export const OFFSET_STEP_MS = 900_000;
+
+const OFFSET_CACHE_SIZE = 256;
+const formats = new Map<string, Intl.DateTimeFormat>();
+const offsets = new Map<string, number>();
+
+// Always en-US with a named zone: Hermes keeps a stale default zone, and `hour12` prints 24:00.
+function formatIn(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    formats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formats.set(timeZone, format);
+  return format;
+}
+
+/** The IANA name to print in. A device zone that `Intl` does not know is shown, and named, as UTC. */
+export function resolveZone(zone: Zone, deviceZone: string | null): string {
+  const name = zone === 'device' ? (deviceZone ?? 'UTC') : IANA_NAMES[zone];
+  try {
+    formatIn(name);
+    return name;
+  } catch {
+    return 'UTC';
+  }
+}
+
+/** The listed zone with this IANA name, if there is one. */
+export function listedZone(timeZone: string): Zone | undefined {
+  return ZONES.find((zone) => zone !== 'device' && IANA_NAMES[zone] === timeZone);
+}
+
+/** The zone's distance from UTC at that instant. */
+export function zoneOffsetMs(ms: number, timeZone: string): number {
+  const stepStart = Math.floor(ms / OFFSET_STEP_MS) * OFFSET_STEP_MS;
+  const key = `${timeZone} ${stepStart}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    const printed = formatIn(timeZone).format(stepStart);
+    const [month = NaN, day, year = NaN, hour, minute] = printed.match(/\d+/g)?.map(Number) ?? [];
+    offset = Date.UTC(year, month - 1, day, hour, minute) - stepStart;
+    if (offsets.size >= OFFSET_CACHE_SIZE) offsets.clear();
+    offsets.set(key, offset);
+  }
+  return offset;
+}
+
+/** A date whose UTC fields read as the zone's wall clock does at that instant. */
+export function wallDate(ms: number, timeZone: string): Date {
+  return new Date(ms + zoneOffsetMs(ms, timeZone));
+}
+
+/** The zone's calendar day, counted from the epoch. */
+export function wallDay(ms: number, timeZone: string): number {
+  return Math.floor((ms + zoneOffsetMs(ms, timeZone)) / DAY_MS);
+}

@@ -1,0 +1,1 @@
+export { createLocalLiveClock as createSystemLiveClock } from './local';

@@ -1,0 +1,58 @@
+import { TIMER_TOLERANCE_MS } from '../../core/alertPlan';
+import type { AlertRequest } from '../../core/alertRequest';
+import { everySecond } from '../../core/everySecond';
+import type { Timers } from '../../core/everySecond';
+import type { AlertScheduler, Permission, SchedulerHooks } from './AlertScheduler';
+
+interface Outlet {
+  permission(): Permission;
+  requestPermission(): Promise<unknown>;
+  watchPermission(onChange: () => void): void;
+  ring(alert: AlertRequest): void;
+}
+
+/** A pending list in memory, rung from a clock: the body of the browser and local schedulers. */
+export function createInMemoryScheduler(
+  clock: Timers,
+  outlet: Outlet,
+): Omit<AlertScheduler, 'needsOpenPage'> {
+  const pending = new Map<string, AlertRequest>();
+  let hooks: SchedulerHooks | undefined;
+
+  everySecond(clock, (nowMs) => {
+    const before = pending.size;
+    pending.forEach((alert) => {
+      if (alert.fireAt > nowMs) return;
+      pending.delete(alert.notificationId);
+      const ringable = nowMs - alert.fireAt <= TIMER_TOLERANCE_MS;
+      if (ringable && outlet.permission() === 'granted' && (hooks?.shouldRing(alert) ?? true)) {
+        outlet.ring(alert);
+      }
+    });
+    if (pending.size < before) hooks?.onChange();
+  });
+
+  return {
+    async schedule(request) {
+      if (outlet.permission() !== 'granted') return 'denied';
+      if (request.fireAt > clock.now()) pending.set(request.notificationId, request);
+      return 'scheduled';
+    },
+    async cancel(notificationId) {
+      pending.delete(notificationId);
+    },
+    cancelAll: async () => pending.clear(),
+    listPending: async () => [...pending.values()],
+    permissionStatus: async () => outlet.permission(),
+    async requestPermission() {
+      await outlet.requestPermission();
+      return outlet.permission();
+    },
+    // Only Android limits how many may stay delivered.
+    dismissDelivered: async () => undefined,
+    attach(next) {
+      hooks = next;
+      outlet.watchPermission(next.onChange);
+    },
+  };
+}

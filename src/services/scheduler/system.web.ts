@@ -1,0 +1,47 @@
+import { ringKey } from '../../core/alertRequest';
+import type { AlertRequest } from '../../core/alertRequest';
+import type { Clock } from '../clock/Clock';
+import type { Speaker } from '../sound/Speaker';
+import type { AlertScheduler, Permission } from './AlertScheduler';
+import { createInMemoryScheduler } from './inMemory';
+
+// Safari on iOS has notifications only once the site is installed. Sound alone needs no permission.
+const canNotify = (): boolean => typeof Notification !== 'undefined';
+
+function permission(): Permission {
+  if (!canNotify()) return 'granted';
+  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+}
+
+async function notify(alert: AlertRequest, silent: boolean): Promise<void> {
+  const options = { body: alert.body, tag: ringKey(alert), icon: 'icons/icon-192.png', silent };
+  try {
+    new Notification(alert.title, options).onclick = () => window.focus();
+  } catch {
+    // Chrome on Android refuses the constructor and notifies only through the service worker.
+    await (await navigator.serviceWorker.ready).showNotification(alert.title, options);
+  }
+}
+
+export function createSystemScheduler(clock: Clock, speaker: Speaker): AlertScheduler {
+  async function ring(alert: AlertRequest): Promise<void> {
+    const outcome = await speaker.ring(ringKey(alert), alert.sound);
+    // One sound: the notification brings the browser's own only when the page's did not play.
+    if (outcome !== 'elsewhere' && canNotify()) await notify(alert, outcome === 'played');
+  }
+
+  return {
+    ...createInMemoryScheduler(clock, {
+      permission,
+      requestPermission: async () => canNotify() && Notification.requestPermission(),
+      watchPermission(onChange) {
+        if (!canNotify()) return;
+        void navigator.permissions.query({ name: 'notifications' }).then((status) => {
+          status.onchange = onChange;
+        });
+      },
+      ring: (alert) => void ring(alert),
+    }),
+    needsOpenPage: true,
+  };
+}

@@ -1,0 +1,52 @@
+import { i18n, pickLanguage } from '../i18n';
+import type { Language } from '../i18n';
+import type { Services } from '../services/Services';
+import { createStore } from './store';
+import type { Readable } from './store';
+
+/** A smaller correction of the clock cannot move an alert off its second. */
+const JUMP_MS = 500;
+const LOOK_EVERY_MS = 30_000;
+
+/** Notices the changes that React Native sends no event for. */
+export interface DeviceWatch {
+  zone: Readable<string | null>;
+  language: Readable<Language>;
+  /** Reads the zone and the language. */
+  look(): void;
+  lookIfDue(): void;
+  /** True once for each time that the wall clock has been moved. */
+  takeClockJump(): boolean;
+}
+
+export function createDeviceWatch({ clock, device }: Services): DeviceWatch {
+  const zone = createStore<string | null>(null);
+  const language = createStore<Language>('en');
+  let lookedAt = 0;
+  let skew = clock.now() - clock.uptime();
+
+  function look(): void {
+    lookedAt = clock.uptime();
+    zone.set(device.timeZone());
+    const spoken = pickLanguage(device.languages());
+    if (i18n.language !== spoken) void i18n.changeLanguage(spoken);
+    language.set(spoken);
+  }
+
+  look();
+  return {
+    zone,
+    language,
+    look,
+    lookIfDue() {
+      if (clock.uptime() - lookedAt >= LOOK_EVERY_MS) look();
+    },
+    takeClockJump() {
+      const current = clock.now() - clock.uptime();
+      const jumped = Math.abs(current - skew) > JUMP_MS;
+      // The mark moves only with a jump, so that many small corrections add up to one.
+      if (jumped) skew = current;
+      return jumped;
+    },
+  };
+}

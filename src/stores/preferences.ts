@@ -1,0 +1,80 @@
+import type { Timers } from '../core/everySecond';
+import type { Settings } from '../core/settings';
+import {
+  configsForTier,
+  keepOneTimeframe,
+  needsPro,
+  pickMain,
+  settingsForTier,
+} from '../core/tier';
+import type { Edit } from '../core/tier';
+import type { TimeframeConfig, TimeframeId } from '../core/timeframes';
+import { resolveZone } from '../core/zones';
+import type { Records } from './records';
+import { derive } from './store';
+import type { Readable } from './store';
+
+/** The user's choices as they are in force for the current tier. */
+export interface Preferences {
+  isPro: Readable<boolean>;
+  settings: Readable<Settings>;
+  configs: Readable<TimeframeConfig[]>;
+  /** The IANA name of the zone that times are printed in. */
+  timeZone: Readable<string>;
+  isLocked(edit: Edit): boolean;
+  apply(edit: Edit): 'applied' | 'needsPro';
+  /** Turns one timeframe on and the others off, in one step. */
+  switchTo(id: TimeframeId): void;
+  enforceFreeLimit(): void;
+}
+
+export function createPreferences(
+  records: Records,
+  deviceZone: Readable<string | null>,
+  clock: Timers,
+): Preferences {
+  const { plan, settings, timeframes } = records;
+  const isPro = derive([plan], () => plan.get().tier === 'pro');
+
+  function setRows(rows: TimeframeConfig[]): void {
+    timeframes.set(rows);
+    const mainTimeframe = pickMain(rows, settings.get().mainTimeframe);
+    if (mainTimeframe !== settings.get().mainTimeframe) {
+      settings.set({ ...settings.get(), mainTimeframe });
+    }
+  }
+
+  function editRows(patchFor: (row: TimeframeConfig) => Partial<TimeframeConfig> | null): void {
+    const updatedAt = new Date(clock.now()).toISOString();
+    setRows(
+      timeframes.get().map((row) => {
+        const patch = patchFor(row);
+        return patch ? { ...row, ...patch, updatedAt } : row;
+      }),
+    );
+  }
+
+  const isLocked = (edit: Edit): boolean => !isPro.get() && needsPro(edit, timeframes.get());
+
+  return {
+    isPro,
+    settings: derive([settings, isPro], () => settingsForTier(settings.get(), isPro.get())),
+    configs: derive([timeframes, isPro], () => configsForTier(timeframes.get(), isPro.get())),
+    timeZone: derive([settings, deviceZone], () =>
+      resolveZone(settings.get().zone, deviceZone.get()),
+    ),
+    isLocked,
+    apply(edit) {
+      if (isLocked(edit)) return 'needsPro';
+      if (edit.kind === 'settings') settings.set({ ...settings.get(), ...edit.patch });
+      else editRows((row) => (row.id === edit.id ? edit.patch : null));
+      return 'applied';
+    },
+    switchTo(id) {
+      editRows((row) => (row.enabled === (row.id === id) ? null : { enabled: !row.enabled }));
+    },
+    enforceFreeLimit() {
+      if (!isPro.get()) setRows(keepOneTimeframe(timeframes.get(), settings.get().mainTimeframe));
+    },
+  };
+}

@@ -1,0 +1,157 @@
+import type { Settings } from '../core/settings';
+import type { Edit } from '../core/tier';
+import type { Services } from '../services/Services';
+import { createAlerts } from './alerts';
+import type { Alerts } from './alerts';
+import { createDeviceWatch } from './deviceWatch';
+import { createLive } from './live';
+import type { Live } from './live';
+import { createNotices, describeCause } from './notices';
+import type { Notices } from './notices';
+import { followInPageTitle } from './pageTitle';
+import { createPlan } from './plan';
+import type { Plan } from './plan';
+import { createPreferences } from './preferences';
+import type { Preferences } from './preferences';
+import { createRecords } from './records';
+import { createStore } from './store';
+import type { Readable } from './store';
+import { createTicker } from './ticker';
+import { createTimeStopControl } from './timeStopControl';
+import type { TimeStopControl } from './timeStopControl';
+import { createUpgrade } from './upgrade';
+import type { Upgrade } from './upgrade';
+
+export type Loading = { phase: 'loading' | 'ready' } | { phase: 'failed'; cause?: string };
+
+export interface App {
+  loading: Readable<Loading>;
+  foreground: Readable<boolean>;
+  ticker: Readable<number>;
+  unsaved: Readable<boolean>;
+  alerts: Alerts;
+  live: Live;
+  notices: Notices;
+  plan: Plan;
+  preferences: Preferences;
+  timeStop: TimeStopControl;
+  upgrade: Upgrade;
+  /** Applies the edit, or opens Upgrade with it when it needs Pro. */
+  edit(edit: Edit): void;
+  editSettings(patch: Partial<Settings>): void;
+  openSystemSettings: (() => void) | null;
+  retryLoad(): void;
+  retrySaves(): void;
+  /** The background task's job. Resolves to whether the window is full. */
+  refill(): Promise<boolean>;
+}
+
+/** Builds the stores on the given services, loads what is saved and runs the app's life cycle. */
+export function startApp(services: Services): App {
+  const { clock, device, storage } = services;
+  const loading = createStore<Loading>({ phase: 'loading' });
+  const foreground = createStore(false);
+  const notices = createNotices(clock);
+  const watch = createDeviceWatch(services);
+  const ticker = createTicker(clock);
+  const records = createRecords(storage, notices);
+  const preferences = createPreferences(records, watch.zone, clock);
+  const plan = createPlan(services, records.plan, preferences, notices);
+  const upgrade = createUpgrade(services, plan, preferences, notices);
+  const timeStop = createTimeStopControl(services, records.timeStop);
+  const alerts = createAlerts(services, preferences, timeStop.timer, watch.language, notices);
+  const live = createLive(services, records.liveActivity, preferences, watch.language, notices);
+
+  function followClock(): void {
+    if (!watch.takeClockJump()) return;
+    alerts.sync.resubmit();
+    void live.refresh();
+  }
+
+  function onTick(): void {
+    followClock();
+    alerts.ringer.ringDue();
+    timeStop.finishIfDue();
+    plan.checkIfExpired();
+    watch.lookIfDue();
+    alerts.sync.runIfDue();
+  }
+
+  function onPresenceChange(): void {
+    if (!foreground.get()) alerts.ringer.skipToNow();
+    foreground.set(device.isForeground());
+    if (!foreground.get()) return ticker.rest();
+
+    followClock();
+    watch.look();
+    ticker.run();
+    timeStop.finishIfDue();
+    records.retrySaves();
+    void plan.check();
+    void alerts.sync.run();
+    void alerts.clearDelivered(0);
+    void live.refresh();
+  }
+
+  function begin(): void {
+    alerts.connect();
+    live.connect();
+    followInPageTitle(services, preferences, watch.language);
+    ticker.subscribe(onTick);
+    device.onPresenceChange(onPresenceChange);
+    onPresenceChange();
+    // A tab opened in the background has its alerts set too.
+    if (!foreground.get()) void alerts.sync.run();
+    loading.set({ phase: 'ready' });
+  }
+
+  // After a failed read the app does not start at all, so that defaults can neither be saved over
+  // the user's choices nor cancel the alerts that are set.
+  function load(): Promise<void> {
+    loading.set({ phase: 'loading' });
+    return records
+      .load()
+      .then(begin, (cause) => loading.set({ phase: 'failed', cause: describeCause(cause) }));
+  }
+
+  let loaded = load();
+
+  function retryLoad(): void {
+    if (loading.get().phase === 'failed') loaded = load();
+  }
+
+  function edit(change: Edit): void {
+    if (preferences.apply(change) === 'needsPro') upgrade.open(change);
+  }
+
+  const { openSettings } = device;
+  return {
+    loading,
+    foreground,
+    ticker,
+    unsaved: records.unsaved,
+    alerts,
+    live,
+    notices,
+    plan,
+    preferences,
+    timeStop,
+    upgrade,
+    edit,
+    editSettings: (patch) => edit({ kind: 'settings', patch }),
+    openSystemSettings:
+      openSettings && (() => void openSettings().catch(notices.faultOf('settings'))),
+    retryLoad,
+    retrySaves: records.retrySaves,
+    // It leaves the plan alone: a lapse here would end promised alerts with nobody to tell.
+    async refill() {
+      retryLoad();
+      await loaded;
+      if (loading.get().phase !== 'ready') return false;
+      followClock();
+      watch.look();
+      await Promise.all([alerts.sync.run(), alerts.clearDelivered(1)]);
+      return alerts.sync.report.get().phase === 'settled';
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { v4 as uuid } from 'uuid';
+
+import { Root } from './src/screens/Root';
+import { createLocalBilling } from './src/services/billing/local';
+import { createSystemClock } from './src/services/clock/system';
+import { systemDevice } from './src/services/device/system';
+import { createSystemLiveClock } from './src/services/liveClock/system';
+import { refillInBackground } from './src/services/refill/system';
+import { createSystemScheduler } from './src/services/scheduler/system';
+import { createSystemSpeaker } from './src/services/sound/system';
+import { systemStorage } from './src/services/storage/system';
+import { startApp } from './src/stores/startApp';
+import { MONO_FONT } from './src/theme';
+
+const clock = createSystemClock();
+const speaker = createSystemSpeaker();
+
+// Started as the bundle loads, because a background launch mounts no component.
+const app = startApp({
+  // Only browsers know `onLine`; on a phone the demo store is always within reach.
+  billing: createLocalBilling(systemStorage, clock, () => navigator.onLine !== false),
+  clock,
+  device: systemDevice,
+  liveClock: createSystemLiveClock(clock),
+  newId: uuid,
+  scheduler: createSystemScheduler(clock, speaker),
+  speaker,
+  storage: systemStorage,
+});
+
+refillInBackground(app.refill).catch(app.notices.faultOf('refill'));
+
+export function App(): ReactElement | null {
+  const [fontLoaded, fontError] = useFonts({ [MONO_FONT]: JetBrainsMono_700Bold });
+  useEffect(() => {
+    if (fontError) app.notices.fault('font', fontError);
+  }, [fontError]);
+  return fontLoaded || fontError ? <Root app={app} /> : null;
+}

@@ -1,0 +1,8 @@
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,20 @@
+const { defineConfig } = require('@playwright/test');
+
+const { launchOptions } = require('./scripts/chromium');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    launchOptions: launchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    permissions: ['notifications'],
+  },
+});

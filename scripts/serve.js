@@ -1,0 +1,15 @@
+const { createServer } = require('node:http');
+const sirv = require('sirv');
+
+/** A plain static server on a free loopback port. */
+exports.serve = async (folder) => {
+  const server = createServer(sirv(folder, { dev: true }));
+  await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
+  return {
+    url: `http://127.0.0.1:${server.address().port}/`,
+    close() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+};

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OFFSETS_SEC } from '../core/timeframes';
+import type { TimeframeConfig } from '../core/timeframes';
+import { useApp } from '../stores/hooks';
+import { Chip, ChipGrid } from '../ui/Chips';
+import { Section } from '../ui/Section';
+import { pointLabel } from './pointLabel';
+
+interface Props {
+  label: string;
+  note?: string;
+  config: TimeframeConfig;
+  /** Each chip's testID is this and its seconds. */
+  handle: string;
+}
+
+export function AlertPointPicker({ config, handle, ...section }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { edit } = useApp();
+  return (
+    <Section exclusive {...section}>
+      <ChipGrid columns={OFFSETS_SEC.length}>
+        {OFFSETS_SEC.map((seconds) => (
+          <Chip
+            key={seconds}
+            testID={`${handle}-${seconds}`}
+            label={seconds === 0 ? t('point.chipClose') : t('point.chipBefore', { seconds })}
+            spoken={pointLabel(t, seconds)}
+            selected={seconds === config.offsetSec}
+            onPress={() =>
+              edit({ kind: 'timeframe', id: config.id, patch: { offsetSec: seconds } })
+            }
+          />
+        ))}
+      </ChipGrid>
+    </Section>
+  );
+}

@@ -1,0 +1,16 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useContext } from 'react';
+import type { ReactElement } from 'react';
+
+import { OnShowContext, useApp, useStore } from '../stores/hooks';
+
+function WakeLock(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Keeps the display on while its screen is on show. A browser drops the lock with a hidden tab. */
+export function KeepAwake(): ReactElement | null {
+  const foreground = useStore(useApp().foreground);
+  return useContext(OnShowContext) && foreground ? <WakeLock /> : null;
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { twoDigits } from '../core/format';
+import { liveChipState, liveMinutesLeft } from '../core/liveStatus';
+import type { LiveChipState } from '../core/liveStatus';
+import { useApp, useStore, useTick } from '../stores/hooks';
+import { RADIUS, SPACE, TYPE, usePalette } from '../theme';
+import { Touch } from '../ui/Touch';
+import { Words } from '../ui/Words';
+import type { Tone } from '../ui/Words';
+
+const DOT_TONES: Record<LiveChipState, Tone> = {
+  off: 'faint',
+  running: 'good',
+  expiring: 'accent',
+  expired: 'bad',
+  disabled: 'bad',
+};
+
+export function useLiveState(): LiveChipState {
+  const { live } = useApp();
+  const activity = useStore(live.activity);
+  const refused = useStore(live.refused);
+  return useTick((now) => liveChipState(activity, refused, now));
+}
+
+export function LiveChip(): ReactElement {
+  const { t } = useTranslation();
+  const { live } = useApp();
+  const palette = usePalette();
+  const state = useLiveState();
+  const { startedAt } = useStore(live.activity);
+  const minutes = useTick((now) => (state === 'expiring' ? liveMinutesLeft(startedAt, now) : 0));
+  const time = `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+
+  return (
+    <Touch
+      testID="live-chip"
+      accessibilityHint={state === 'running' ? t('live.stopHint') : undefined}
+      onPress={() => void live.press()}
+      style={styles.target}
+    >
+      <View
+        style={[styles.chip, { backgroundColor: palette.control, borderColor: palette.hairline }]}
+      >
+        <View style={[styles.dot, { backgroundColor: palette[DOT_TONES[state]] }]} />
+        <Words tone="soft" look="note" style={styles.words}>
+          {t('live.name')} · {t(`live.${state}`, { time })}
+        </Words>
+      </View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexShrink: 1, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 6,
+    borderRadius: RADIUS.xl,
+    borderWidth: 1,
+  },
+  dot: { width: 6, height: 6, borderRadius: RADIUS.full },
+  words: { flexShrink: 1, fontSize: TYPE.label },
+});

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { useApp, useStore } from '../stores/hooks';
+import { SPACE, usePalette } from '../theme';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+
+export function Toast(): ReactElement | null {
+  const palette = usePalette();
+  const notice = useStore(useApp().notices.current);
+  // Phones do not read out a new alert role, as browsers do.
+  useEffect(() => {
+    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
+  }, [notice]);
+  if (!notice) return null;
+
+  const { tone, text, cause } = notice;
+  return (
+    <Card testID="toast" role="alert" style={[styles.toast, { borderColor: palette[tone] }]}>
+      <Row
+        glyph={tone === 'good' ? 'info' : 'warning'}
+        glyphTone={tone}
+        title={text}
+        lines={[cause]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { paddingVertical: SPACE.md },
+});

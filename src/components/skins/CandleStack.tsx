@@ -1,0 +1,75 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../../theme';
+import { Digits, sizeFor, skinStyles, useStepsElapsed } from './parts';
+import type { SkinProps } from './parts';
+
+/** A fixed pattern that looks like a chart: where each body starts and ends, from the top. */
+const BODIES = [
+  [0.5, 0.85],
+  [0.35, 0.7],
+  [0.45, 0.8],
+  [0.25, 0.65],
+  [0.15, 0.5],
+  [0.3, 0.7],
+  [0.4, 0.75],
+  [0.25, 0.6],
+  [0.35, 0.7],
+  [0.2, 0.6],
+  [0.25, 0.55],
+  [0.15, 0.5],
+] as const;
+
+/** One more candle is lit for each twelfth of the period. */
+function Candles({
+  periodSec,
+  trim,
+  height,
+}: Pick<SkinProps, 'periodSec' | 'trim'> & { height: number }): ReactElement {
+  const { outline } = usePalette();
+  const forming = useStepsElapsed(periodSec, BODIES.length);
+  return (
+    <View style={[styles.candles, { height }]}>
+      {BODIES.map(([from, to], place) => {
+        const color = place <= forming ? trim : outline;
+        const wick = { top: (from - 0.15) * height, height: (to - from + 0.3) * height };
+        const body = { top: from * height, height: (to - from) * height };
+        return (
+          <View key={place} style={styles.candle}>
+            <View style={[styles.wick, wick, { backgroundColor: color }]} />
+            <LinearGradient colors={[color, `${color}b3`]} style={[styles.body, body]} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function CandleStack({
+  periodSec,
+  color,
+  trim,
+  width,
+  maxSize,
+  solo,
+  testID,
+}: SkinProps): ReactElement {
+  const size = sizeFor(periodSec, width, maxSize);
+  return (
+    <View style={skinStyles.skin}>
+      <View style={skinStyles.stage}>
+        <Digits periodSec={periodSec} color={color} size={size} testID={testID} />
+      </View>
+      <Candles periodSec={periodSec} trim={trim} height={solo ? 96 : maxSize * 0.65} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  candles: { flexDirection: 'row' },
+  candle: { flex: 1, alignItems: 'center' },
+  wick: { position: 'absolute', width: 1 },
+  body: { position: 'absolute', width: '55%', maxWidth: 14, borderRadius: 1 },
+});

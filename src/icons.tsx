@@ -1,0 +1,53 @@
+// One import an icon: the package's index would put all of its icons in the bundle.
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Candles from 'lucide-react-native/icons/chart-candlestick';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import House from 'lucide-react-native/icons/house';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import Paints from 'lucide-react-native/icons/palette';
+import Cog from 'lucide-react-native/icons/settings';
+import Timer from 'lucide-react-native/icons/timer';
+import Warning from 'lucide-react-native/icons/triangle-alert';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import Muted from 'lucide-react-native/icons/volume-x';
+import Cross from 'lucide-react-native/icons/x';
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+
+const GLYPHS = {
+  bell: Bell,
+  bellOff: BellOff,
+  bellRing: BellRing,
+  candles: Candles,
+  check: Check,
+  close: Cross,
+  cog: Cog,
+  down: ChevronDown,
+  home: House,
+  info: Info,
+  lock: Lock,
+  muted: Muted,
+  paints: Paints,
+  right: ChevronRight,
+  timer: Timer,
+  vibrate: Vibrate,
+  warning: Warning,
+};
+
+export type GlyphName = keyof typeof GLYPHS;
+
+interface Props {
+  name: GlyphName;
+  color: string;
+  size?: number;
+}
+
+export const Glyph = memo(function Glyph({ name, color, size = 19 }: Props): ReactElement {
+  const Drawing = GLYPHS[name];
+  return <Drawing color={color} size={size} strokeWidth={1.75} style={{ flexShrink: 0 }} />;
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ColorPicker } from '../components/ColorPicker';
+import { SkinPicker } from '../components/SkinPicker';
+import { Face } from '../components/skins/Face';
+import { PERIOD_SEC } from '../core/timeframes';
+import { useApp, useSetting, useStore } from '../stores/hooks';
+import { MAX_WIDTH } from '../theme';
+import { Card } from '../ui/Card';
+import { useContentWidth } from '../ui/layout';
+import { Page } from '../ui/Page';
+import { Row } from '../ui/Row';
+import { Toggle } from '../ui/Toggle';
+
+export function AppearanceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { editSettings, preferences } = useApp();
+  const width = useContentWidth(MAX_WIDTH.page);
+  // The locks below follow the tier.
+  useStore(preferences.isPro);
+  return (
+    <Page title={t('tab.appearance')} subtitle={t('appearance.subtitle')}>
+      {/* The daily candle, so that a warning colour hardly ever hides the one being chosen. */}
+      <View>
+        <Face
+          testID="look-preview"
+          skin={useSetting('skin')}
+          periodSec={PERIOD_SEC['1D']}
+          width={width}
+          maxSize={52}
+        />
+      </View>
+      <Card>
+        <Row title={t('appearance.dark')}>
+          <Toggle
+            testID="dark-background"
+            label={t('appearance.dark')}
+            on={useSetting('darkBg')}
+            onChange={(darkBg) => editSettings({ darkBg })}
+          />
+        </Row>
+        <ColorPicker setting="timerColor" />
+        <ColorPicker setting="accentColor" />
+      </Card>
+      <SkinPicker width={width} />
+    </Page>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TimeframeRow } from '../components/TimeframeRow';
+import type { TimeframeId } from '../core/timeframes';
+import { useApp, useSetting, useStore } from '../stores/hooks';
+import { Card } from '../ui/Card';
+import { Page } from '../ui/Page';
+import { Row } from '../ui/Row';
+import { Toggle } from '../ui/Toggle';
+
+export function TimeframesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { editSettings, preferences } = useApp();
+  const configs = useStore(preferences.configs);
+  const [openId, setOpenId] = useState<TimeframeId | null>(null);
+  return (
+    <Page title={t('tab.timeframes')} subtitle={t('timeframes.subtitle')}>
+      <Card>
+        <Row title={t('timeframes.shortMode')} lines={[t('timeframes.shortModeBody')]}>
+          <Toggle
+            testID="short-mode"
+            label={t('timeframes.shortMode')}
+            on={useSetting('shortMode')}
+            onChange={(shortMode) => editSettings({ shortMode })}
+          />
+        </Row>
+      </Card>
+      {configs.map((config) => (
+        <TimeframeRow
+          key={config.id}
+          config={config}
+          open={config.id === openId}
+          onPress={() => setOpenId(config.id === openId ? null : config.id)}
+        />
+      ))}
+    </Page>
+  );
+}

@@ -1,0 +1,90 @@
+import { Children } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Glyph } from '../icons';
+import { RADIUS, SPACE, TYPE, usePalette } from '../theme';
+import { Touch } from './Touch';
+import { Words } from './Words';
+
+const GAP = 6;
+
+/** Below this many points of text width, a full row of chips would be too narrow to tap or read. */
+const NARROW_BELOW = 370;
+
+interface ChipProps {
+  label: string;
+  /** What a screen reader says, where the label is an abbreviation. */
+  spoken?: string;
+  /** Leave out for a chip that acts and holds no state. */
+  selected?: boolean;
+  locked?: boolean;
+  onPress(): void;
+  testID?: string;
+}
+
+export function Chip({
+  label,
+  spoken = label,
+  selected,
+  locked,
+  ...touch
+}: ChipProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const colors = selected
+    ? { backgroundColor: palette.tint, borderColor: palette.accent }
+    : { backgroundColor: palette.control, borderColor: palette.hairline };
+  return (
+    <Touch
+      {...touch}
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      aria-label={locked ? t('common.locked', { name: spoken }) : spoken}
+      style={[styles.chip, colors]}
+    >
+      {locked && <Glyph name="lock" color={palette.faint} size={12} />}
+      <Words tone={selected ? 'accent' : 'soft'} style={[styles.label, selected && styles.bold]}>
+        {label}
+      </Words>
+    </Touch>
+  );
+}
+
+/** Even columns, halved on a small screen or with large text. */
+export function ChipGrid({
+  columns,
+  children,
+}: {
+  columns: number;
+  children: ReactNode;
+}): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < NARROW_BELOW;
+  const share = 100 / (narrow ? Math.max(2, Math.ceil(columns / 2)) : columns);
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (chip) => (
+        <View style={[styles.cell, { width: `${Math.floor(share * 100) / 100}%` }]}>{chip}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
+  cell: { padding: GAP / 2 },
+  chip: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1, fontSize: TYPE.small, fontWeight: '600', textAlign: 'center' },
+  bold: { fontWeight: '800' },
+});

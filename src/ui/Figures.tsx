@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { MONO_ADVANCE, MONO_FONT } from '../theme';
+
+interface Props {
+  children: string;
+  size: number;
+  color: string;
+  testID?: string;
+}
+
+/** The largest size, up to `maxSize`, at which that many figures fit the width. */
+export function fitFigures(characters: number, width: number, maxSize: number): number {
+  return Math.min(maxSize, Math.floor(width / (characters * MONO_ADVANCE)));
+}
+
+/** Large figures. They are fitted to their box, so the system's text size does not apply. */
+export function Figures({ children, size, color, testID }: Props): ReactElement {
+  return (
+    <Text
+      testID={testID}
+      allowFontScaling={false}
+      style={[styles.figures, { color, fontSize: size, lineHeight: Math.round(size * 1.2) }]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { fontFamily: MONO_FONT, includeFontPadding: false },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Glyph } from '../icons';
+import { SPACE, usePalette } from '../theme';
+import { Row } from './Row';
+import type { RowProps } from './Row';
+import { Touch } from './Touch';
+
+interface Props extends RowProps {
+  onPress(): void;
+  testID?: string;
+}
+
+/** A row that leads somewhere. It ends in a chevron unless it is given something else. */
+export function LinkRow({ onPress, testID, children, ...row }: Props): ReactElement {
+  const { faint } = usePalette();
+  return (
+    <Touch testID={testID} onPress={onPress} style={styles.link}>
+      <Row {...row}>{children || <Glyph name="right" color={faint} size={16} />}</Row>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { justifyContent: 'center', paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_WIDTH, SPACE, usePalette } from '../theme';
+import { useIsWide } from './layout';
+import { Words } from './Words';
+
+interface Props {
+  title?: string;
+  subtitle?: string;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  maxWidth?: number;
+  /** No tab bar is below, so the page keeps clear of the home bar itself. */
+  standalone?: boolean;
+  children: ReactNode;
+}
+
+/** A centred, scrolling column that stays clear of the system's bars. */
+export function Page(props: Props): ReactElement {
+  const { title, subtitle, header, maxWidth = MAX_WIDTH.page, standalone, children } = props;
+  const { page } = usePalette();
+  const insets = useSafeAreaInsets();
+  const underTopBar = useIsWide() && !standalone;
+  const frame = {
+    backgroundColor: page,
+    paddingTop: header || underTopBar ? 0 : insets.top,
+    paddingBottom: standalone ? insets.bottom : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View role="main" style={[styles.page, frame]}>
+      {header}
+      <ScrollView contentContainerStyle={[styles.column, { maxWidth }]}>
+        {!!title && (
+          <View style={styles.heading}>
+            <Words look="heading" role="heading">
+              {title}
+            </Words>
+            <Words look="small" tone="faint">
+              {subtitle}
+            </Words>
+          </View>
+        )}
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    alignSelf: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  heading: { gap: SPACE.xs, paddingVertical: SPACE.xs },
+});

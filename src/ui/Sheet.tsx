@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Glyph } from '../icons';
+import { MAX_WIDTH, RADIUS, SCRIM, SPACE, usePalette } from '../theme';
+import { Touch } from './Touch';
+import { Words } from './Words';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  testID?: string;
+}
+
+/** Open for as long as it is mounted. */
+export function Sheet({ title, onClose, children, testID }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { card, outline, soft } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.scrim, { paddingTop: top + SPACE.xxl }]}>
+        <View
+          testID={testID}
+          style={[styles.sheet, { backgroundColor: card, borderColor: outline }]}
+        >
+          <View style={styles.head}>
+            <Words look="mark" role="heading" style={styles.title}>
+              {title}
+            </Words>
+            <Touch aria-label={t('common.close')} onPress={onClose} style={styles.close}>
+              <Glyph name="close" color={soft} />
+            </Touch>
+          </View>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={[styles.body, { paddingBottom: bottom + SPACE.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: SCRIM },
+  outside: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTH.page,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, paddingLeft: SPACE.lg },
+  title: { flex: 1 },
+  close: { alignItems: 'center', justifyContent: 'center' },
+  body: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
+});

@@ -14,6 +14,7 @@ import { Touch } from '../ui/Touch';
 import { Words } from '../ui/Words';
 import { useBellOn } from './Bell';
 import { ComingAlerts } from './ComingAlerts';
+import { useComingAlerts } from './useComingAlerts';
 import { useMoment } from './useMoment';
 
 /** What can truthfully be said of the alerts now. */
@@ -21,7 +22,7 @@ function useCoverage(): RowProps {
   const { t } = useTranslation();
   const { alerts, preferences } = useApp();
   const moment = useMoment();
-  const coming = useStore(alerts.coming);
+  const coming = useComingAlerts();
   const { phase, cause } = useStore(alerts.sync.report);
   const permission = useStore(alerts.sync.permission);
   const bellOn = useBellOn();
@@ -65,12 +66,12 @@ function useCoverage(): RowProps {
 
 function ShortModeOffer(): ReactElement | null {
   const { t } = useTranslation();
-  const { alerts, preferences, editSettings } = useApp();
+  const { preferences, editSettings } = useApp();
   const { hairline } = usePalette();
   const moment = useMoment();
   const configs = useStore(preferences.configs);
   const settings = useStore(preferences.settings);
-  const nextAt = useStore(alerts.coming)[0]?.fireAt;
+  const nextAt = useComingAlerts()[0]?.fireAt;
   const reach = useMemo(
     () => nextAt && shortModeReach(configs, settings, nextAt - 1),
     [configs, settings, nextAt],

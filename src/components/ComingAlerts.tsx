@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { WINDOW_SIZE } from '../core/alertPlan';
-import { useApp, useStore } from '../stores/hooks';
 import { SPACE, usePalette } from '../theme';
 import { Row } from '../ui/Row';
 import type { RowProps } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Words } from '../ui/Words';
 import { pointLabel } from './pointLabel';
+import { useComingAlerts } from './useComingAlerts';
 import { useMoment } from './useMoment';
 
 export function ComingAlerts({
@@ -21,7 +21,7 @@ export function ComingAlerts({
 }): ReactElement {
   const { t } = useTranslation();
   const { hairline } = usePalette();
-  const coming = useStore(useApp().alerts.coming);
+  const coming = useComingAlerts();
   const moment = useMoment();
   return (
     <Sheet testID="coming-alerts" title={t('coverage.listTitle')} onClose={onClose}>

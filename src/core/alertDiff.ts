@@ -2,7 +2,7 @@ import { byFireAt, DELIVERY_GRACE_MS } from './alertRequest';
 import type { AlertRequest } from './alertRequest';
 
 /** Rewriting an alert this close to its time races its delivery, and can lose or double it. */
-const REWRITE_CUTOFF_MS = 1000;
+const REWRITE_CUTOFF_MS = 2000;
 
 /** A family of alerts that is kept in step on its own, blind to every other request. */
 export interface AlertLane {

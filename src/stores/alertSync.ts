@@ -37,7 +37,11 @@ export interface AlertSync {
 const UPDATING: SyncReport = { phase: 'updating', assured: [] };
 
 /** Keeps the system's pending list equal to what the lanes want, one pass at a time. */
-export function createAlertSync({ clock, scheduler }: Services, lanes: AlertLane[]): AlertSync {
+export function createAlertSync(
+  { clock, scheduler }: Services,
+  lanes: AlertLane[],
+  checkClock: () => void,
+): AlertSync {
   const report = createStore(UPDATING);
   const permission = createStore<Permission | null>(null);
   let submitted = new Set<string>();
@@ -88,7 +92,7 @@ export function createAlertSync({ clock, scheduler }: Services, lanes: AlertLane
 
   function finish(phase: SyncReport['phase'], assured: AlertRequest[], nextAt: number): void {
     running = null;
-    dueAt = Math.max(nextAt, clock.now() + RECHECK_AFTER_MS / 2);
+    dueAt = nextAt;
     report.set({
       phase,
       assured,
@@ -102,6 +106,8 @@ export function createAlertSync({ clock, scheduler }: Services, lanes: AlertLane
     for (;;) {
       const requestsSeen = requests;
       const pending = await readPending().catch(noteError);
+      // Between two ticks too, or a pass could vouch for alerts that a moved clock has spoiled.
+      checkClock();
       const diffs = pending ? lanes.map((lane) => diff(lane, pending)) : null;
       const assured = diffs?.flatMap((lane) => lane.assured) ?? report.get().assured;
 

@@ -10,6 +10,7 @@ import type { Services } from '../services/Services';
 import { candleLane, timeStopLane } from './alertLanes';
 import { createAlertSync } from './alertSync';
 import type { AlertSync } from './alertSync';
+import type { DeviceWatch } from './deviceWatch';
 import { createInAppRinger } from './inAppRinger';
 import type { InAppRinger } from './inAppRinger';
 import type { Notices } from './notices';
@@ -41,12 +42,13 @@ export function createAlerts(
   services: Services,
   preferences: Preferences,
   timeStop: Readable<TimeStop>,
-  language: Readable<string>,
+  { language, clockJumps, checkClock }: DeviceWatch,
   notices: Notices,
 ): Alerts {
   const { clock, scheduler, speaker } = services;
   const { configs, settings } = preferences;
-  const sync = createAlertSync(services, [timeStopLane(timeStop, clock), candleLane(preferences)]);
+  const lanes = [timeStopLane(timeStop, clock), candleLane(preferences)];
+  const sync = createAlertSync(services, lanes, checkClock);
   const gate = createRingGate(clock);
   const soundBlocked = createStore(false);
 
@@ -104,6 +106,7 @@ export function createAlerts(
         },
       });
       windowShape.subscribe(sync.replan);
+      clockJumps.subscribe(sync.resubmit);
       timeStop.subscribe(sync.run);
     },
     askPermission: () =>

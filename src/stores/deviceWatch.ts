@@ -5,23 +5,25 @@ import { createStore } from './store';
 import type { Readable } from './store';
 
 /** A smaller correction of the clock cannot move an alert off its second. */
-const JUMP_MS = 500;
+export const JUMP_MS = 500;
 const LOOK_EVERY_MS = 30_000;
 
 /** Notices the changes that React Native sends no event for. */
 export interface DeviceWatch {
   zone: Readable<string | null>;
   language: Readable<Language>;
+  clockJumps: Readable<number>;
   /** Reads the zone and the language. */
   look(): void;
   lookIfDue(): void;
-  /** True once for each time that the wall clock has been moved. */
-  takeClockJump(): boolean;
+  /** Compares the wall clock with the uptime, and raises `clockJumps` if it has been moved. */
+  checkClock(): void;
 }
 
 export function createDeviceWatch({ clock, device }: Services): DeviceWatch {
   const zone = createStore<string | null>(null);
   const language = createStore<Language>('en');
+  const clockJumps = createStore(0);
   let lookedAt = 0;
   let skew = clock.now() - clock.uptime();
 
@@ -37,16 +39,17 @@ export function createDeviceWatch({ clock, device }: Services): DeviceWatch {
   return {
     zone,
     language,
+    clockJumps,
     look,
     lookIfDue() {
       if (clock.uptime() - lookedAt >= LOOK_EVERY_MS) look();
     },
-    takeClockJump() {
+    checkClock() {
       const current = clock.now() - clock.uptime();
-      const jumped = Math.abs(current - skew) > JUMP_MS;
       // The mark moves only with a jump, so that many small corrections add up to one.
-      if (jumped) skew = current;
-      return jumped;
+      if (Math.abs(current - skew) <= JUMP_MS) return;
+      skew = current;
+      clockJumps.set(clockJumps.get() + 1);
     },
   };
 }

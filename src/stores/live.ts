@@ -2,6 +2,7 @@ import { liveChipState, NO_LIVE_ACTIVITY } from '../core/liveStatus';
 import type { LiveActivity, LiveChipState } from '../core/liveStatus';
 import type { LiveContent } from '../services/liveClock/LiveClock';
 import type { Services } from '../services/Services';
+import type { DeviceWatch } from './deviceWatch';
 import { liveContent } from './liveContent';
 import type { Notices } from './notices';
 import type { Preferences } from './preferences';
@@ -13,7 +14,7 @@ export interface Live {
   activity: Readable<LiveActivity>;
   /** The system has refused to start an activity. */
   refused: Readable<boolean>;
-  /** Follows the zone, format and language from now on. */
+  /** Follows the zone, format, language and clock from now on. */
   connect(): void;
   /** Sets a running activity right, and notices one that is over. */
   refresh(): Promise<void>;
@@ -25,7 +26,7 @@ export function createLive(
   { clock, device, liveClock }: Services,
   activity: Store<LiveActivity>,
   { settings, timeZone }: Preferences,
-  language: Readable<string>,
+  { language, clockJumps }: DeviceWatch,
   notices: Notices,
 ): Live {
   const refused = createStore(false);
@@ -66,7 +67,8 @@ export function createLive(
     onLockScreen: liveClock.onLockScreen,
     activity,
     refused,
-    connect: () => [timeZone, format, language].forEach((source) => source.subscribe(refresh)),
+    connect: () =>
+      [timeZone, format, language, clockJumps].forEach((source) => source.subscribe(refresh)),
     refresh() {
       // The user may just have allowed Live Activities, and only a new start can tell.
       refused.set(false);

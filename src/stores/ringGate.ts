@@ -1,9 +1,7 @@
 import { DELIVERY_GRACE_MS, ringKey } from '../core/alertRequest';
 import type { AlertRequest } from '../core/alertRequest';
 import type { Clock } from '../services/clock/Clock';
-
-/** iOS counts an interval, which can end a little before the wall clock gets there. */
-const EARLY_MS = 2000;
+import { JUMP_MS } from './deviceWatch';
 
 /** Long enough to span a small step back of the clock, shorter than the shortest candle. */
 const REMEMBER_MS = 30_000;
@@ -19,7 +17,8 @@ export function createRingGate(clock: Clock): RingGate {
 
   return (alert) => {
     const lateMs = clock.now() - alert.fireAt;
-    if (lateMs < -EARLY_MS || lateMs > DELIVERY_GRACE_MS) return false;
+    // iOS counts an interval, which ends early by as much as the clock has been corrected unseen.
+    if (lateMs < -JUMP_MS || lateMs > DELIVERY_GRACE_MS) return false;
 
     const key = ringKey(alert);
     const uptime = clock.uptime();

@@ -59,17 +59,11 @@ export function startApp(services: Services): App {
   const plan = createPlan(services, records.plan, preferences, notices);
   const upgrade = createUpgrade(services, plan, preferences, notices);
   const timeStop = createTimeStopControl(services, records.timeStop);
-  const alerts = createAlerts(services, preferences, timeStop.timer, watch.language, notices);
-  const live = createLive(services, records.liveActivity, preferences, watch.language, notices);
-
-  function followClock(): void {
-    if (!watch.takeClockJump()) return;
-    alerts.sync.resubmit();
-    void live.refresh();
-  }
+  const alerts = createAlerts(services, preferences, timeStop.timer, watch, notices);
+  const live = createLive(services, records.liveActivity, preferences, watch, notices);
 
   function onTick(): void {
-    followClock();
+    watch.checkClock();
     alerts.ringer.ringDue();
     timeStop.finishIfDue();
     plan.checkIfExpired();
@@ -78,11 +72,11 @@ export function startApp(services: Services): App {
   }
 
   function onPresenceChange(): void {
+    watch.checkClock();
     if (!foreground.get()) alerts.ringer.skipToNow();
     foreground.set(device.isForeground());
     if (!foreground.get()) return ticker.rest();
 
-    followClock();
     watch.look();
     ticker.run();
     timeStop.finishIfDue();
@@ -98,6 +92,7 @@ export function startApp(services: Services): App {
     live.connect();
     followInPageTitle(services, preferences, watch.language);
     ticker.subscribe(onTick);
+    watch.clockJumps.subscribe(() => foreground.get() && ticker.run());
     device.onPresenceChange(onPresenceChange);
     onPresenceChange();
     // A tab opened in the background has its alerts set too.
@@ -148,7 +143,6 @@ export function startApp(services: Services): App {
       retryLoad();
       await loaded;
       if (loading.get().phase !== 'ready') return false;
-      followClock();
       watch.look();
       await Promise.all([alerts.sync.run(), alerts.clearDelivered(1)]);
       return alerts.sync.report.get().phase === 'settled';

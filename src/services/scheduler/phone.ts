@@ -98,7 +98,8 @@ export function createPhoneScheduler(api: typeof Notifications, os: string): Ale
       if (os !== 'android') return;
       const delivered = await api.getPresentedNotificationsAsync();
       const picked = pick(delivered.map(({ request }) => readRequest(request)));
-      await Promise.all(picked.map((alert) => api.dismissNotificationAsync(alert.notificationId)));
+      // One by one, so that a long list of them holds up no call that sets an alert.
+      for (const alert of picked) await api.dismissNotificationAsync(alert.notificationId);
     },
     attach({ shouldRing, onChange }) {
       // The system plays the sound in the foreground too; the app adds none of its own.

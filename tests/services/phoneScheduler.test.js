@@ -1,0 +1,64 @@
+import { createPhoneScheduler } from '../../src/services/scheduler/phone';
+import { createPhone, openPhone } from '../support/phone';
+import { HOUR } from '../support/time';
+
+test('Android has a channel for each sound, so 15m bell and 1H wood each sound their own', async () => {
+  const phone = await openPhone({
+    os: 'android',
+    at: '12:40',
+    rows: { '15m': { sound: 'bell' }, '1H': { sound: 'wood' } },
+  });
+  await phone.leave();
+  await phone.clock.advance(HOUR / 2);
+  expect(phone.system.rings.map((ring) => ring.sound)).toEqual(['bell.wav', 'wood.wav']);
+  expect([...phone.system.channels.keys()]).toEqual([
+    'alert-tick-v1',
+    'alert-bell-v1',
+    'alert-pulse-v1',
+    'alert-wood-v1',
+  ]);
+  expect(phone.system.channels.get('alert-wood-v1')).toEqual({
+    name: 'Alerts with the Wood sound',
+    importance: 6,
+    sound: 'wood.wav',
+    enableVibrate: true,
+  });
+});
+
+test('Android channels that could not be made are made on the next try', async () => {
+  const phone = createPhone({ os: 'android' });
+  let failures = 1;
+  phone.system.failWhen = (call) => call === 'channel' && failures-- > 0;
+  await phone.launch();
+  expect([phone.system.channels.size, phone.pendingCandles().length]).toEqual([4, 60]);
+});
+
+test('iOS alerts are time-sensitive, and in the foreground only the system sounds them', async () => {
+  const phone = await openPhone({ at: '12:59:58' });
+  expect(phone.pendingCandles()[0].content).toMatchObject({
+    interruptionLevel: 'timeSensitive',
+    sound: 'tick.wav',
+  });
+  await phone.clock.advance(5000);
+  expect([phone.heard(), phone.heardInApp(), phone.system.channels.size]).toEqual([
+    ['13:00:00 1H candle closed'],
+    [],
+    0,
+  ]);
+});
+
+test('Android with the permission held but notifications switched off counts as denied', async () => {
+  const api = {
+    getPermissionsAsync: async () => ({ status: 'denied', granted: true, canAskAgain: true }),
+  };
+  expect(await createPhoneScheduler(api, 'android').permissionStatus()).toBe('denied');
+});
+
+test('a candle request whose data is unreadable is written again', async () => {
+  const phone = await openPhone();
+  phone.pendingCandles()[3].content.data = {};
+  await phone.return();
+  expect(phone.system.writes).toEqual([
+    { call: 'schedule', id: phone.pendingCandles()[3].identifier },
+  ]);
+});

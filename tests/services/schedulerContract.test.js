@@ -1,0 +1,160 @@
+import { createLocalScheduler } from '../../src/services/scheduler/local';
+import { createPhoneScheduler } from '../../src/services/scheduler/phone';
+import { createSystemScheduler as createBrowserScheduler } from '../../src/services/scheduler/system.web';
+import { createFakeClock } from '../support/fakeClock';
+import { createFakeNotifications } from '../support/fakeNotifications';
+import { createProcess } from '../support/fakeProcess';
+import { hms, MINUTE, utc } from '../support/time';
+
+const phone = (os) => (clock) => {
+  const system = createFakeNotifications(os, clock);
+  Object.assign(system, { permission: 'undetermined', isForeground: () => true });
+  return {
+    scheduler: createPhoneScheduler(system.connect(createProcess(clock)), os),
+    rung: () => system.rings.map(({ title, sound }) => `${title} ${sound.replace('.wav', '')}`),
+    refuse: () => (system.permission = 'denied'),
+  };
+};
+
+function browser(clock) {
+  const [titles, sounds] = [[], []];
+  function Notification(title) {
+    titles.push(title);
+  }
+  Notification.permission = 'default';
+  Notification.requestPermission = async () => {
+    if (Notification.permission === 'default') Notification.permission = 'granted';
+  };
+  global.Notification = Notification;
+  Object.defineProperty(global, 'navigator', {
+    configurable: true,
+    value: { permissions: { query: async () => ({}) } },
+  });
+  const speaker = { ring: async (_key, sound) => sounds.push(sound) && 'played' };
+  return {
+    scheduler: createBrowserScheduler(clock, speaker),
+    rung: () => titles.map((title, index) => `${title} ${sounds[index]}`),
+    refuse: () => (Notification.permission = 'denied'),
+  };
+}
+
+function local(clock) {
+  const scheduler = createLocalScheduler(clock);
+  return {
+    scheduler,
+    rung: () => scheduler.fired.map(({ title, sound }) => `${title} ${sound}`),
+    refuse: () => scheduler.setPermission('denied'),
+  };
+}
+
+const alert = (id, at, change) => ({
+  notificationId: id,
+  fireAt: utc(at),
+  title: id,
+  sound: 'bell',
+  ...change,
+});
+
+describe.each([
+  ['iOS', phone('ios')],
+  ['Android', phone('android')],
+  ['browser', browser],
+  ['local', local],
+])('the %s scheduler', (_, create) => {
+  let clock, scheduler, rung, refuse, hooks;
+
+  beforeEach(() => {
+    clock = createFakeClock(utc('12:00:00.250'));
+    ({ scheduler, rung, refuse } = create(clock));
+    hooks = { shouldRing: jest.fn(() => true), onChange: jest.fn() };
+    scheduler.attach(hooks);
+  });
+
+  test('answers denied until permission is given', async () => {
+    expect(await scheduler.permissionStatus()).toBe('undetermined');
+    expect(await scheduler.schedule(alert('a', '12:01'))).toBe('denied');
+    expect(await scheduler.listPending()).toEqual([]);
+    expect(await scheduler.requestPermission()).toBe('granted');
+    expect(await scheduler.schedule(alert('a', '12:01'))).toBe('scheduled');
+  });
+
+  test('stays denied once refused', async () => {
+    refuse();
+    expect(await scheduler.requestPermission()).toBe('denied');
+    expect(await scheduler.permissionStatus()).toBe('denied');
+    expect(await scheduler.schedule(alert('a', '12:01'))).toBe('denied');
+  });
+
+  describe('with permission', () => {
+    beforeEach(() => scheduler.requestPermission());
+
+    test('lists a request as it was given', async () => {
+      const request = alert('a', '12:01', { body: 'Body', sound: 'wood' });
+      await scheduler.schedule(request);
+      expect(await scheduler.listPending()).toEqual([request]);
+    });
+
+    test('rings once, on the instant, and then drops the request and says so', async () => {
+      await scheduler.schedule(alert('a', '12:01'));
+      await clock.advanceTo(utc('12:00:59.999'));
+      expect(rung()).toEqual([]);
+      await clock.advance(1);
+      expect(rung()).toEqual(['a bell']);
+      await clock.advance(MINUTE);
+      expect(rung()).toHaveLength(1);
+      expect(await scheduler.listPending()).toEqual([]);
+      expect(hooks.onChange).toHaveBeenCalledTimes(1);
+    });
+
+    test('replaces a request that has the same id', async () => {
+      await scheduler.schedule(alert('a', '12:01'));
+      await scheduler.schedule(alert('a', '12:02', { sound: 'pulse' }));
+      expect((await scheduler.listPending()).map((one) => hms(one.fireAt))).toEqual(['12:02:00']);
+      await clock.advance(5 * MINUTE);
+      expect(rung()).toEqual(['a pulse']);
+    });
+
+    test('cancels one, an unknown one, or all', async () => {
+      for (const [id, at] of [
+        ['a', '12:01'],
+        ['b', '12:02'],
+        ['c', '12:09'],
+      ])
+        await scheduler.schedule(alert(id, at));
+      await scheduler.cancel('a');
+      await scheduler.cancel('unknown');
+      await clock.advance(5 * MINUTE);
+      await scheduler.cancelAll();
+      await clock.advance(5 * MINUTE);
+      expect(rung()).toEqual(['b bell']);
+    });
+
+    test('never rings a time that has passed', async () => {
+      await Promise.allSettled([scheduler.schedule(alert('a', '12:00:00'))]);
+      await clock.advance(MINUTE);
+      expect([rung(), await scheduler.listPending()]).toEqual([[], []]);
+    });
+
+    test('stays silent when the app says so, or permission has gone', async () => {
+      hooks.shouldRing.mockReturnValueOnce(false);
+      await scheduler.schedule(alert('a', '12:01'));
+      await scheduler.schedule(alert('b', '12:02'));
+      await clock.advance(MINUTE);
+      refuse();
+      await clock.advance(MINUTE);
+      expect(hooks.shouldRing).toHaveBeenCalledWith(alert('a', '12:01'));
+      expect(rung()).toEqual([]);
+    });
+  });
+});
+
+test('a scheduler that keeps its own time drops an alert more than 2 s late', async () => {
+  const clock = createFakeClock(utc('12:00:59.500'));
+  const { scheduler, rung } = local(clock);
+  await scheduler.requestPermission();
+  await scheduler.schedule(alert('late', '12:01:00'));
+  await scheduler.schedule(alert('just', '12:01:01'));
+  clock.stall(3500);
+  await clock.advance(0);
+  expect(rung()).toEqual(['just bell']);
+});

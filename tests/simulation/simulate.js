@@ -1,0 +1,179 @@
+import { IDS, POINTS, TONES } from '../support/oracle';
+import { createPhone } from '../support/phone';
+import { DAY, HOUR, MINUTE, SECOND } from '../support/time';
+import { createAuditor } from './auditor';
+
+const ZONES = ['UTC', 'Europe/London', 'America/New_York', 'Asia/Kolkata', 'Pacific/Chatham'];
+const STRANGER = {
+  identifier: 'not-ours',
+  content: { title: 'Other' },
+  trigger: {},
+  fireAt: Infinity,
+};
+
+/** mulberry32, so that a seed gives the same run on every machine. */
+function seeded(seed) {
+  let state = seed;
+  const next = () => {
+    state = (state + 0x6d2b79f5) | 0;
+    let bits = Math.imul(state ^ (state >>> 15), state | 1);
+    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
+    return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
+  };
+  const upTo = (max) => Math.floor(next() * max);
+  return { chance: (share) => next() < share, upTo, pick: (list) => list[upTo(list.length)] };
+}
+
+/** Lives `days` with one phone: random visits, edits and mishaps, all watched by the auditor. */
+export async function simulate({ os, seed, days }) {
+  const { chance, upTo, pick } = seeded(seed);
+  const phone = createPhone({ os });
+  const { clock, system } = phone;
+  const auditor = createAuditor(phone);
+  const events = {
+    edits: 0,
+    kills: 0,
+    killsMidPass: 0,
+    clockChanges: 0,
+    failedCalls: 0,
+    lapses: 0,
+    refills: 0,
+  };
+  let failureShare = 0;
+  let forceStopped = false;
+
+  system.pending.set(STRANGER.identifier, STRANGER);
+  system.failWhen = () => chance(failureShare) && ++events.failedCalls;
+
+  async function launch(options) {
+    auditor.allowTimeStopWrite();
+    const app = await phone.launch(options);
+    auditor.follow(app);
+    forceStopped = false;
+  }
+
+  function kill() {
+    events.kills++;
+    if (phone.app.alerts.sync.report.get().phase === 'updating') events.killsMidPass++;
+    phone.kill();
+    auditor.look();
+  }
+
+  function changeClock() {
+    const byMs =
+      pick([1, -1]) * pick([2 * SECOND, 20 * SECOND, 7 * MINUTE, HOUR, upTo(DAY) + SECOND]);
+    events.clockChanges++;
+    auditor.beforeClockChange(byMs);
+    phone.setClock(byMs);
+  }
+
+  const editRow = (patch) => phone.app.edit({ kind: 'timeframe', id: pick(IDS), patch });
+  const withTimeStop = (press) => () => {
+    auditor.allowTimeStopWrite();
+    press(phone.app.timeStop);
+  };
+  const EDITS = [
+    () => editRow({ enabled: true }),
+    () => editRow({ enabled: chance(0.3) }),
+    () => editRow({ offsetSec: pick(POINTS) }),
+    () => editRow({ sound: pick(TONES) }),
+    () => phone.app.preferences.switchTo(pick(IDS)),
+    () => phone.app.editSettings({ alertsOn: chance(0.85) }),
+    () => phone.app.editSettings({ shortMode: chance(0.5) }),
+    () => phone.app.editSettings({ zone: pick(['device', 'tokyo', 'new_york']) }),
+    () =>
+      chance(0.1) && !phone.app.preferences.isPro.get() && void phone.app.upgrade.buy('monthly'),
+    () => void (phone.zone = pick(ZONES)),
+    withTimeStop((timeStop) => timeStop.start(pick([10, 30, 60, 300, 3600, 14400]))),
+    withTimeStop((timeStop) => pick([timeStop.addMinute, timeStop.cancel, timeStop.dismissExit])()),
+  ];
+
+  /** Races hide in the moment of an alert, so many waits end within a second or so of one. */
+  function wait(maxMs) {
+    const target = clock.now() + upTo(maxMs);
+    const nearAlert =
+      Math.ceil(target / MINUTE) * MINUTE - pick([0, 0, ...POINTS]) * SECOND + upTo(3000) - 1500;
+    return clock.advanceTo(
+      maxMs >= MINUTE && chance(0.5) && nearAlert > clock.now() ? nearAlert : target,
+    );
+  }
+
+  async function wake(options) {
+    if (!phone.app) return launch(options);
+    // A new language, or Android's sleep reading as a clock change, has every alert written again.
+    if (os === 'android' || phone.languages[0] !== phone.spokeAtWake) auditor.allowTimeStopWrite();
+    phone.spokeAtWake = phone.languages[0];
+    return options.foreground ? phone.return() : phone.process.resume();
+  }
+
+  async function visit() {
+    system.callMs = pick([0, 0, 2, 10, 40, 200]);
+    system.deliveryLagMs = pick([0, 0, 300, 1000]);
+    failureShare = pick([0, 0, 0, 0.05, 0.4]);
+    await wake({ foreground: true });
+    if (phone.app.plan.record.get().lapseUnseen) {
+      events.lapses++;
+      phone.app.plan.dismissLapse();
+    }
+    for (let steps = upTo(5); steps > 0; steps--) {
+      await wait(pick([300, 3 * SECOND, MINUTE]));
+      if (chance(0.02)) changeClock();
+      else pick(EDITS)();
+      events.edits++;
+      auditor.look();
+    }
+    await wait(pick([100, 2 * SECOND, 20 * SECOND, 2 * MINUTE]));
+    if (chance(0.15)) return kill();
+    await phone.leave();
+    await wait(3 * SECOND);
+    phone.process.suspend();
+  }
+
+  function mishap() {
+    if (chance(0.1)) phone.zone = pick(ZONES);
+    if (chance(0.02)) phone.languages = [pick(['en', 'ko', 'ja', 'fr'])];
+    if (chance(0.01)) changeClock();
+    if (phone.app && chance(0.2)) kill();
+    if (!phone.app && os === 'android' && chance(0.1)) {
+      auditor.voidPromises();
+      system.forceStop();
+      forceStopped = true;
+    }
+    if (chance(system.permission === 'granted' ? 0.01 : 0.5)) {
+      auditor.voidPromises();
+      system.permission = system.permission === 'granted' ? 'denied' : 'granted';
+    }
+  }
+
+  async function absence() {
+    const longest = pick([5 * SECOND, 2 * MINUTE, 30 * MINUTE, 3 * HOUR, 14 * HOUR]);
+    const leftAt = clock.uptime();
+    await wait(longest / 2);
+    mishap();
+    if (!forceStopped && chance(0.2)) {
+      events.refills++;
+      await wake({ foreground: false });
+      void phone.app.refill();
+      await wait(30 * SECOND);
+      phone.process.suspend();
+    }
+    await wait(longest / 2);
+    if (os === 'android' && chance(0.5))
+      phone.process?.sleep(Math.floor((clock.uptime() - leftAt) / 2));
+  }
+
+  while (clock.uptime() < days * DAY) {
+    await visit();
+    await absence();
+    auditor.collect();
+    system.writes.length = 0;
+  }
+
+  const { peakPending, peakCandles } = system;
+  return {
+    faults: auditor.faults,
+    totals: { ...auditor.totals, ...events },
+    peakPending,
+    peakCandles,
+  };
+}

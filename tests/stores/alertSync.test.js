@@ -1,0 +1,349 @@
+import { openPhone } from '../support/phone';
+import { hms, HOUR, MINUTE, SECOND, utc } from '../support/time';
+
+const LAST = 'This is the last alert set. Open the app to keep them going.';
+const times = (phone) => phone.pendingCandles().map((entry) => entry.fireAt);
+const promised = (phone) => phone.app.alerts.coming.get().map((alert) => alert.fireAt);
+const report = (phone) => phone.app.alerts.sync.report.get();
+const setRow = (phone, id, patch) => phone.app.edit({ kind: 'timeframe', id, patch });
+
+describe.each(['ios', 'android'])('on %s', (os) => {
+  const open = (options) => openPhone({ os, ...options });
+
+  test('with the app closed the window rings to its end, and the last alert says so', async () => {
+    const phone = await open({ rows: { '1m': {} }, at: '12:00:30' });
+    expect(promised(phone).at(-1)).toBe(utc('13:00'));
+    phone.kill();
+    await phone.clock.advance(2 * HOUR);
+    expect(phone.heard()).toHaveLength(60);
+    expect(phone.heard().at(-1)).toBe('13:00:00 1m candle closed');
+    expect(phone.system.rings.map((ring) => ring.body)).toEqual([...Array(59), LAST]);
+  });
+
+  test('a foreground with nothing changed, or a new colour or zone, writes nothing', async () => {
+    const phone = await open();
+    await phone.leave();
+    await phone.clock.advance(5 * MINUTE);
+    await phone.return();
+    phone.app.editSettings({ zone: 'tokyo', darkBg: false });
+    setRow(phone, '4H', { offsetSec: 10 });
+    expect(report(phone).phase).toBe('settled');
+    await phone.clock.advance(MINUTE);
+    expect(phone.system.writes).toEqual([]);
+  });
+
+  test('the top-up after one alert takes two writes and moves the last-alert note', async () => {
+    const phone = await open({ rows: { '1m': { offsetSec: 10 } } });
+    await phone.clock.advanceTo(utc('12:00:50'));
+    expect(phone.heard()).toEqual(['12:00:50 1m closes in 10 s']);
+    expect(phone.system.writes).toHaveLength(2);
+    expect(phone.pendingCandles().map((entry) => entry.content.body)).toEqual([...Array(59), LAST]);
+  });
+
+  test('an edit withdraws the promise, cancels first, and then adds nearest first', async () => {
+    const phone = await open();
+    setRow(phone, '1H', { offsetSec: 5 });
+    expect(promised(phone)).toEqual([]);
+    await phone.clock.settle();
+    const { writes } = phone.system;
+    expect(writes.map((write) => write.call)).toEqual([
+      ...Array(60).fill('cancel'),
+      ...Array(60).fill('schedule'),
+    ]);
+    expect(writes.slice(60).map((write) => write.id)).toEqual(
+      phone.pendingCandles().map((entry) => entry.identifier),
+    );
+    expect(promised(phone)).toEqual(times(phone));
+  });
+
+  test('five quick edits on a slow system end in the last plan, with Time Stop intact', async () => {
+    const phone = await open({ rows: { '1H': {}, '4H': {} } });
+    phone.app.timeStop.start(3600);
+    await phone.clock.settle();
+    phone.system.callMs = 200;
+    phone.system.writes.length = 0;
+    for (const offsetSec of [5, 10, 15, 20, 30]) {
+      setRow(phone, '1H', { offsetSec });
+      await phone.clock.advance(250);
+    }
+    await phone.clock.advance(2 * MINUTE);
+    expect(times(phone).slice(0, 5).map(hms)).toEqual([
+      '12:59:30',
+      '13:59:30',
+      '14:59:30',
+      '15:59:30',
+      '16:00:00',
+    ]);
+    expect(promised(phone)).toEqual(times(phone));
+    expect(phone.system.pending.has('time-stop')).toBe(true);
+    expect(phone.system.writes.filter((write) => write.id === 'time-stop')).toEqual([]);
+    expect(phone.system.peakPending).toBe(61);
+  });
+
+  test.each(['return', 'launch'])(
+    'an alert that the system delivers 1 s late survives a %s 300 ms after it',
+    async (arrive) => {
+      const phone = await open({ rows: { '4H': {} } });
+      phone.system.deliveryLagMs = 1000;
+      await phone.choose({ '15m': {} });
+      await phone.leave();
+      await phone.clock.advanceTo(utc('12:15:00.300'));
+      await phone[arrive]();
+      await phone.clock.advance(MINUTE);
+      expect(phone.heard()).toEqual(['12:15:01 15m candle closed']);
+      expect(phone.system.peakCandles).toBe(60);
+      expect(promised(phone)).toHaveLength(60);
+    },
+  );
+
+  test('an alert whose time passes while it is being set does not stop the later ones', async () => {
+    const phone = await open({
+      at: '12:00:59.500',
+      settings: { alertsOn: false },
+      rows: { '1m': {} },
+    });
+    phone.system.callMs = 150;
+    phone.app.editSettings({ alertsOn: true });
+    await phone.clock.advance(30 * SECOND);
+    expect(phone.system.writes[0].id).toContain(`${utc('12:01')}`);
+    expect(promised(phone)).toHaveLength(60);
+    expect(promised(phone)[0]).toBe(utc('12:02'));
+    expect(report(phone).phase).toBe('settled');
+  });
+
+  test('a call that keeps failing shortens the promise, is reported and is tried again', async () => {
+    const phone = await open({ settings: { alertsOn: false } });
+    phone.system.failWhen = (call, id) => call === 'schedule' && id.endsWith(`${utc('15:00')}`);
+    phone.app.editSettings({ alertsOn: true });
+    await phone.clock.settle();
+    expect(times(phone)).toHaveLength(59);
+    expect(promised(phone).map(hms)).toEqual(['13:00:00', '14:00:00']);
+    expect(report(phone)).toMatchObject({ phase: 'failed', cause: 'schedule failed' });
+    expect(phone.system.writes).toHaveLength(62);
+
+    phone.system.failWhen = () => false;
+    await phone.clock.advance(4 * SECOND);
+    expect(report(phone).phase).toBe('failed');
+    await phone.clock.advance(SECOND);
+    expect(promised(phone)).toHaveLength(60);
+    expect(report(phone)).toMatchObject({ phase: 'settled', cause: undefined });
+  });
+
+  test('alerts that cannot be cancelled keep their places, so the window never overflows', async () => {
+    const phone = await open();
+    phone.system.failWhen = (call) => call === 'cancel';
+    setRow(phone, '1H', { offsetSec: 5 });
+    await phone.clock.advance(SECOND);
+    expect(phone.system.peakCandles).toBe(60);
+    expect(report(phone)).toMatchObject({ phase: 'failed', assured: [] });
+  });
+
+  test('a list that cannot be read leaves the alerts, and the promise, as they were', async () => {
+    const phone = await open();
+    phone.system.failWhen = (call) => call === 'list';
+    await phone.return();
+    expect(report(phone)).toMatchObject({ phase: 'failed', cause: 'list failed' });
+    expect(promised(phone)).toHaveLength(60);
+    expect(phone.system.writes).toEqual([]);
+  });
+
+  test('a change made while the list is being read gets a reading of its own', async () => {
+    const phone = await open();
+    phone.system.callMs = 100;
+    void phone.app.alerts.sync.run();
+    await phone.clock.advance(150);
+    phone.system.permission = 'denied';
+    void phone.app.alerts.sync.run();
+    await phone.clock.advance(600);
+    expect(phone.app.alerts.sync.permission.get()).toBe('denied');
+  });
+
+  test('a cold start submits every alert again, which revives those a force-stop killed', async () => {
+    const phone = await open();
+    phone.app.timeStop.start(300);
+    await phone.clock.settle();
+    phone.kill();
+    phone.system.forceStop();
+    phone.system.writes.length = 0;
+    await phone.launch();
+    expect(phone.system.writes).toHaveLength(61);
+    phone.kill();
+    await phone.clock.advance(HOUR);
+    expect(phone.heard()).toEqual(['12:05:30 Time Stop: exit', '13:00:00 1H candle closed']);
+  });
+
+  test.each([
+    [HOUR, '13:15:00'],
+    [-HOUR, '11:15:00'],
+  ])(
+    'with the clock moved by %i ms while open, the next close by the new clock rings, alone',
+    async (byMs, close) => {
+      const phone = await open({ rows: { '15m': {} }, at: '12:07:00' });
+      phone.setClock(byMs);
+      await phone.clock.advance(SECOND);
+      expect(hms(promised(phone)[0])).toBe(close);
+      await phone.leave();
+      await phone.clock.advance(20 * MINUTE);
+      expect(phone.heard()).toEqual([`${close} 15m candle closed`]);
+    },
+  );
+
+  test('a clock moved while away is put right on return', async () => {
+    const phone = await open({ at: '12:10:00' });
+    await phone.leave();
+    phone.setClock(7 * MINUTE);
+    await phone.return();
+    phone.kill();
+    await phone.clock.advance(HOUR);
+    expect(phone.heard()).toEqual(['13:00:00 1H candle closed']);
+  });
+
+  test.each([
+    ['edits', (phone) => phone.app.editSettings({ shortMode: true })],
+    ['leaves', (phone) => phone.leave()],
+  ])('a clock change is put right when the user %s before the next tick', async (_, act) => {
+    const phone = await open({ at: '12:10:00.100' });
+    phone.setClock(20 * SECOND);
+    await act(phone);
+    await phone.clock.settle();
+    phone.kill();
+    await phone.clock.advance(HOUR);
+    expect(phone.heard()).toEqual(['13:00:00 1H candle closed']);
+  });
+
+  test('with the clock set back 2 s just before a close, it rings on time and not early', async () => {
+    const phone = await open({ at: '12:59:59.500' });
+    phone.setClock(-2 * SECOND);
+    await phone.clock.advance(10 * SECOND);
+    expect(phone.heard()).toEqual(['13:00:00 1H candle closed']);
+  });
+
+  test('alerts written across a clock change are written once more', async () => {
+    const phone = await open({ settings: { alertsOn: false }, at: '12:10:00' });
+    phone.system.callMs = 10;
+    phone.app.editSettings({ alertsOn: true });
+    await phone.clock.advance(100);
+    phone.process.suspend();
+    await phone.clock.advance(SECOND);
+    phone.setClock(7 * MINUTE);
+    await phone.return();
+    await phone.clock.advance(5 * SECOND);
+    phone.kill();
+    await phone.clock.advance(HOUR);
+    expect(phone.heard()).toEqual(['13:00:00 1H candle closed']);
+  });
+
+  test('small corrections of the clock add up to a change', async () => {
+    const phone = await open();
+    const written = [];
+    for (let corrections = 0; corrections < 2; corrections++) {
+      phone.setClock(300);
+      await phone.clock.advance(2 * SECOND);
+      written.push(phone.system.writes.length);
+    }
+    expect(written).toEqual([0, 60]);
+  });
+
+  test('a clock stepped back just after a close does not ring it twice, but an hour back does', async () => {
+    const phone = await open({ at: '12:59:58' });
+    await phone.clock.advanceTo(utc('13:00:00.500'));
+    phone.setClock(-4 * SECOND);
+    await phone.clock.advance(10 * SECOND);
+    expect(phone.heard()).toHaveLength(1);
+    phone.setClock(-5 * MINUTE);
+    await phone.clock.advance(10 * MINUTE);
+    expect(phone.heard()).toEqual(['13:00:00 1H candle closed', '13:00:00 1H candle closed']);
+  });
+
+  test('a new device zone is shown within a minute and moves no alert', async () => {
+    const phone = await open({ zone: 'Europe/London' });
+    phone.zone = 'America/New_York';
+    await phone.clock.advance(MINUTE);
+    expect(phone.app.preferences.timeZone.get()).toBe('America/New_York');
+    expect(phone.system.writes).toEqual([]);
+  });
+
+  test('a new device language rewrites the pending titles', async () => {
+    const phone = await open();
+    await phone.leave();
+    phone.languages = ['fr', 'ko'];
+    await phone.return();
+    expect(new Set(phone.pendingCandles().map((entry) => entry.content.title))).toEqual(
+      new Set(['1H 캔들 마감']),
+    );
+  });
+
+  test('permission changed in system settings is read on return, and the bell keeps its value', async () => {
+    const phone = await open();
+    for (const [permission, pending] of [
+      ['denied', 0],
+      ['granted', 60],
+    ]) {
+      await phone.leave();
+      phone.system.permission = permission;
+      await phone.return();
+      expect(phone.app.alerts.sync.permission.get()).toBe(permission);
+      expect(times(phone)).toHaveLength(pending);
+      expect(phone.app.preferences.settings.get().alertsOn).toBe(true);
+    }
+  });
+
+  test('the background task tops the window up, whether the app is asleep or closed', async () => {
+    const phone = await open({ rows: { '1m': {} } });
+    await phone.leave();
+    await phone.clock.advanceTo(utc('12:40:30'));
+    expect(await phone.app.refill()).toBe(true);
+    expect(times(phone).at(-1)).toBe(utc('13:40'));
+
+    phone.kill();
+    await phone.clock.advanceTo(utc('13:20:30'));
+    await phone.launch({ foreground: false });
+    expect(await phone.app.refill()).toBe(true);
+    expect(times(phone).at(-1)).toBe(utc('14:20'));
+    expect(new Set(phone.heard()).size).toBe(80);
+
+    phone.system.failWhen = () => true;
+    expect(await phone.app.refill()).toBe(false);
+  });
+
+  test('the test alert rings in 5 s and is no part of the window', async () => {
+    const phone = await open({ rows: { '1H': { sound: 'wood' } } });
+    await phone.app.alerts.sendTest();
+    phone.app.editSettings({ alertsOn: false });
+    await phone.clock.advance(10 * SECOND);
+    expect(phone.heard()).toEqual(['12:00:35 Test alert']);
+    expect(phone.system.rings[0].sound).toBe('wood.wav');
+  });
+});
+
+test('an alert that leaves the list with no signal is replaced within seconds', async () => {
+  const phone = await openPhone({ os: 'android', rows: { '1m': {} } });
+  phone.system.forceStop();
+  await phone.clock.advanceTo(utc('12:01:12'));
+  expect(times(phone)[0]).toBe(utc('12:02'));
+  expect(times(phone)).toHaveLength(60);
+});
+
+test('requests that iOS silently drops are not promised', async () => {
+  const phone = await openPhone({ settings: { alertsOn: false } });
+  for (let n = 0; n < 10; n++)
+    phone.system.pending.set(`other-${n}`, { identifier: `other-${n}`, content: {} });
+  phone.app.editSettings({ alertsOn: true });
+  await phone.clock.settle();
+  expect(promised(phone)).toHaveLength(54);
+  expect(report(phone).phase).toBe('failed');
+});
+
+test('on Android delivered candle alerts never pile up to the point of hiding new ones', async () => {
+  const phone = await openPhone({ os: 'android', rows: { '1m': {} } });
+  phone.system.capDelivered = true;
+  phone.app.timeStop.start(10);
+  await phone.clock.advance(30 * MINUTE);
+  expect(phone.heard()).toHaveLength(31);
+  await phone.leave();
+  await phone.clock.advance(5 * MINUTE);
+  await phone.app.refill();
+  expect([...phone.system.delivered.keys()]).toEqual(['time-stop', `candle-${utc('12:35')}`]);
+  await phone.return();
+  expect([...phone.system.delivered.keys()]).toEqual(['time-stop']);
+});

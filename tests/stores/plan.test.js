@@ -1,0 +1,120 @@
+import { openPhone } from '../support/phone';
+import { DAY, HOUR, SECOND } from '../support/time';
+
+const enabled = ({ app }) =>
+  app.preferences.configs
+    .get()
+    .filter((row) => row.enabled)
+    .map((row) => `${row.id} ${row.sound}`);
+const isPro = ({ app }) => app.preferences.isPro.get();
+const toast = ({ app }) => app.notices.current.get();
+
+/** A monthly subscriber with three timeframes and a look of their own, an hour from the end. */
+async function subscriber() {
+  const phone = await openPhone();
+  await phone.app.upgrade.buy('monthly');
+  for (const [id, sound] of [
+    ['4H', 'wood'],
+    ['15m', 'bell'],
+  ]) {
+    await phone.clock.advance(SECOND);
+    phone.app.edit({ kind: 'timeframe', id, patch: { enabled: true, sound } });
+  }
+  phone.app.editSettings({ skin: 'orbit', format: 'mmss', timerColor: '#2bd39b', darkBg: false });
+  await phone.leave();
+  await phone.clock.advance(30 * DAY - HOUR);
+  await phone.return();
+  return phone;
+}
+
+test.each([
+  ['while open', async () => {}, async () => {}],
+  ['on foreground', (phone) => phone.leave(), (phone) => phone.return()],
+  ['on launch', (phone) => phone.kill(), (phone) => phone.launch()],
+])(
+  'the lapse rule applies %s: the last-changed timeframe stays, with the free sound and look',
+  async (_, go, come) => {
+    const phone = await subscriber();
+    expect(isPro(phone)).toBe(true);
+    await go(phone);
+    await phone.clock.advance(HOUR);
+    await come(phone);
+    expect(enabled(phone)).toEqual(['15m tick']);
+    expect(phone.app.preferences.settings.get()).toMatchObject({
+      skin: 'minimal',
+      format: 'HHmmss',
+      timerColor: '#f0f3f8',
+      darkBg: false,
+      mainTimeframe: '15m',
+    });
+    const pending = phone
+      .pendingCandles()
+      .map(({ content }) => `${content.title} ${content.sound}`);
+    expect(new Set(pending)).toEqual(new Set(['15m candle closed tick.wav']));
+  },
+);
+
+test('the user is told of a lapse once, and buying again brings their choices back', async () => {
+  const phone = await subscriber();
+  await phone.clock.advance(HOUR);
+  await phone.launch();
+  expect(phone.app.plan.record.get().lapseUnseen).toBe(true);
+  phone.app.plan.dismissLapse();
+  await phone.launch();
+  expect(phone.app.plan.record.get()).toMatchObject({
+    lapseUnseen: false,
+    lastCheckedAt: phone.clock.now(),
+  });
+
+  await phone.app.upgrade.buy('lifetime');
+  expect(enabled(phone)).toEqual(['15m bell']);
+  expect(phone.app.preferences.settings.get()).toMatchObject({ skin: 'orbit', format: 'mmss' });
+});
+
+test('a background refill does not end promised alerts with a lapse', async () => {
+  const phone = await subscriber();
+  phone.kill();
+  await phone.clock.advance(2 * HOUR);
+  await phone.launch({ foreground: false });
+  await phone.app.refill();
+  expect(enabled(phone)).toHaveLength(3);
+});
+
+test('cancelling a purchase is no error', async () => {
+  const phone = await openPhone();
+  phone.billing.simulate({ outcome: 'cancel' });
+  await phone.app.upgrade.buy('monthly');
+  expect([isPro(phone), toast(phone), phone.app.upgrade.waiting.get()]).toEqual([
+    false,
+    null,
+    false,
+  ]);
+});
+
+test('a store that refuses leaves the cached entitlement alone', async () => {
+  const phone = await openPhone();
+  await phone.app.upgrade.buy('monthly');
+  const before = phone.app.plan.record.get();
+  phone.billing.simulate({ outcome: 'failure' });
+  for (const attempt of [() => phone.app.upgrade.buy('lifetime'), phone.app.upgrade.restore]) {
+    await attempt();
+    expect(toast(phone)).toMatchObject({ tone: 'bad', cause: 'The store refused the request.' });
+    expect(phone.app.plan.record.get()).toBe(before);
+  }
+});
+
+test('a restore says when it finds nothing, and finds what another install bought', async () => {
+  const phone = await openPhone();
+  await phone.app.upgrade.restore();
+  expect(toast(phone).text).toBe('No purchases were found to restore.');
+  await phone.billing.purchase('lifetime');
+  await phone.app.upgrade.restore();
+  expect(isPro(phone)).toBe(true);
+});
+
+test('a purchase that completed as the app was killed unlocks on the next launch', async () => {
+  const phone = await openPhone();
+  await phone.billing.purchase('monthly');
+  await phone.launch();
+  expect(isPro(phone)).toBe(true);
+});

@@ -1,0 +1,135 @@
+import formatOne from './format-1.json';
+import { createPhone, openPhone } from '../support/phone';
+import { utc } from '../support/time';
+
+const SETTINGS = 'candle-close.settings';
+
+/** A phone holding what the first release stores, after `damage` has had a go at it. */
+function phoneWithData(damage = () => {}) {
+  const phone = createPhone();
+  const records = JSON.parse(JSON.stringify(formatOne));
+  damage(records);
+  for (const [key, record] of Object.entries(records)) {
+    phone.disk.set(key, typeof record === 'string' ? record : JSON.stringify(record));
+  }
+  return phone;
+}
+
+const stored = (name) => formatOne[`candle-close.${name}`].data;
+
+test('a first launch has the device zone and 1H at the close with the tick sound', async () => {
+  const { preferences } = await createPhone().launch();
+  expect(preferences.settings.get()).toMatchObject({
+    zone: 'device',
+    alertsOn: true,
+    shortMode: false,
+    mainTimeframe: '1H',
+    darkBg: true,
+    skin: 'minimal',
+    format: 'HHmmss',
+    onboarded: false,
+  });
+  expect(preferences.configs.get().filter((row) => row.enabled)).toMatchObject([
+    { id: '1H', offsetSec: 0, sound: 'tick' },
+  ]);
+});
+
+test('data in format 1 opens whole', async () => {
+  const app = await phoneWithData().launch();
+  expect(app.preferences.settings.get()).toEqual(stored('settings'));
+  expect(app.preferences.configs.get()).toEqual(stored('timeframes'));
+  expect(app.timeStop.timer.get()).toEqual(stored('time-stop'));
+  expect(app.live.activity.get()).toEqual(stored('live-activity'));
+  expect(app.plan.record.get()).toEqual({
+    ...stored('entitlement'),
+    lastCheckedAt: utc('12:00:30'),
+  });
+  expect(app.notices.current.get()).toBeNull();
+});
+
+test('a damaged field falls back alone, the user is told once, and a copy is kept', async () => {
+  const phone = phoneWithData((records) => {
+    records[SETTINGS].data.zone = 'atlantis';
+    delete records[SETTINGS].data.skin;
+    records['candle-close.timeframes'].data[2].offsetSec = 7;
+    records['candle-close.timeframes'].data[0] = null;
+    records['candle-close.time-stop'].data.deadline = 'soon';
+  });
+  const original = phone.disk.get(SETTINGS);
+  const app = await phone.launch();
+  expect(app.preferences.settings.get()).toEqual({
+    ...stored('settings'),
+    zone: 'device',
+    skin: 'minimal',
+  });
+  expect(app.preferences.configs.get().slice(1)).toEqual(
+    stored('timeframes')
+      .slice(1)
+      .map((row) => (row.id === '15m' ? { ...row, offsetSec: 0 } : row)),
+  );
+  expect(app.timeStop.timer.get()).toEqual(stored('time-stop'));
+  expect(app.notices.current.get().text).toMatch(/damaged setting/);
+  expect(phone.disk.get(`${SETTINGS}.damaged`)).toBe(original);
+  expect((await phone.launch()).notices.current.get()).toBeNull();
+});
+
+test.each(['{"version":1,"da', '', 'null', '[]', '{"version":1,"data":42}'])(
+  'a record that reads %j leaves the other records whole',
+  async (text) => {
+    const app = await phoneWithData((records) => (records[SETTINGS] = text)).launch();
+    expect(app.preferences.settings.get().zone).toBe('device');
+    expect(app.preferences.configs.get()).toEqual(stored('timeframes'));
+  },
+);
+
+test('after a failed read nothing is written or scheduled until a retry succeeds', async () => {
+  const phone = phoneWithData();
+  const before = new Map(phone.disk);
+  phone.diskFails = (call, key) => call === 'read' && key === SETTINGS;
+  const app = await phone.launch();
+  expect(await app.refill()).toBe(false);
+  await phone.clock.advance(5000);
+  expect(app.loading.get()).toEqual({ phase: 'failed', cause: 'disk read failed' });
+  expect(() => app.editSettings({ zone: 'utc' })).toThrow(/before it had loaded/);
+  expect(phone.disk).toEqual(before);
+  expect(phone.system.writes).toEqual([]);
+
+  phone.diskFails = () => false;
+  app.retryLoad();
+  await phone.clock.settle();
+  expect(app.preferences.settings.get()).toEqual(stored('settings'));
+  expect(phone.pendingCandles()).toHaveLength(60);
+});
+
+test('data from a newer version is left as it is', async () => {
+  const phone = phoneWithData((records) => (records[SETTINGS].version = 2));
+  const before = new Map(phone.disk);
+  const app = await phone.launch();
+  expect(app.loading.get().cause).toMatch(/newer version/);
+  expect(phone.disk).toEqual(before);
+});
+
+test('a failed save is flagged, still applies, and is made good on the next foreground', async () => {
+  const phone = await openPhone();
+  phone.diskFails = (call) => call === 'write';
+  phone.app.editSettings({ zone: 'seoul' });
+  await phone.clock.settle();
+  expect([phone.app.unsaved.get(), phone.app.preferences.timeZone.get()]).toEqual([
+    true,
+    'Asia/Seoul',
+  ]);
+  phone.diskFails = () => false;
+  await phone.return();
+  expect(phone.app.unsaved.get()).toBe(false);
+  expect((await phone.launch()).preferences.timeZone.get()).toBe('Asia/Seoul');
+});
+
+test('of several changes during one save, the last is what is stored', async () => {
+  const phone = await openPhone();
+  ['seoul', 'tokyo', 'london'].forEach((zone) => phone.app.editSettings({ zone }));
+  await phone.clock.settle();
+  expect(JSON.parse(phone.disk.get(SETTINGS))).toMatchObject({
+    version: 1,
+    data: { zone: 'london' },
+  });
+});

@@ -27,7 +27,7 @@ export function AlertPointPicker({ config, handle, ...section }: Props): ReactEl
             key={seconds}
             testID={`${handle}-${seconds}`}
             label={seconds === 0 ? t('point.chipClose') : t('point.chipBefore', { seconds })}
-            spoken={pointLabel(t, seconds)}
+            accessibilityHint={pointLabel(t, seconds)}
             selected={seconds === config.offsetSec}
             onPress={() =>
               edit({ kind: 'timeframe', id: config.id, patch: { offsetSec: seconds } })

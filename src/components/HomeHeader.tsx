@@ -22,7 +22,7 @@ export function HomeHeader(): ReactElement {
     paddingTop: top + 6,
   };
   return (
-    <View style={[styles.header, wide ? styles.wide : bar]}>
+    <View testID="home-header" style={[styles.header, wide ? styles.wide : bar]}>
       {!wide && (
         <Words look="mark" role="heading" maxFontSizeMultiplier={1.2} style={styles.wordmark}>
           {t('app.name')}

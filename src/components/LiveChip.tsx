@@ -46,7 +46,7 @@ export function LiveChip(): ReactElement {
         style={[styles.chip, { backgroundColor: palette.control, borderColor: palette.hairline }]}
       >
         <View style={[styles.dot, { backgroundColor: palette[DOT_TONES[state]] }]} />
-        <Words tone="soft" look="note" style={styles.words}>
+        <Words tone="soft" look="note" maxFontSizeMultiplier={1.2} style={styles.words}>
           {t('live.name')} · {t(`live.${state}`, { time })}
         </Words>
       </View>

@@ -41,7 +41,13 @@ export function SkinPicker({ width }: { width: number }): ReactElement {
               onPress={() => editSettings({ skin })}
               style={[styles.tile, colors]}
             >
-              <Face skin={skin} periodSec={PERIOD_SEC['1m']} width={faceWidth} maxSize={30} />
+              <Face
+                cardProps={{ 'aria-hidden': true }}
+                skin={skin}
+                periodSec={PERIOD_SEC['1m']}
+                width={faceWidth}
+                maxSize={30}
+              />
               <View style={styles.caption}>
                 {locked && <Glyph name="lock" color={palette.faint} size={12} />}
                 <Words look="strong" tone={selected ? 'accent' : 'soft'} style={styles.name}>

@@ -36,13 +36,7 @@ export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
   return (
     <Card flush>
       <View style={styles.head}>
-        <Touch
-          testID={`row-${id}`}
-          aria-label={t('timeframes.row', { timeframe: id, summary })}
-          aria-expanded={open}
-          onPress={onPress}
-          style={styles.opener}
-        >
+        <Touch testID={`row-${id}`} aria-expanded={open} onPress={onPress} style={styles.opener}>
           <Words look="figure" style={styles.id}>
             {id}
           </Words>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -25,7 +24,6 @@ interface Props {
 
 /** Turns by a drag, a tap on a neighbour, the arrow keys, typed digits or a screen reader. */
 export function Wheel({ label, value, max, onChange, testID }: Props): ReactElement {
-  const { t } = useTranslation();
   const palette = usePalette();
   const [input] = useState(() => createWheelInput(max));
 
@@ -44,7 +42,7 @@ export function Wheel({ label, value, max, onChange, testID }: Props): ReactElem
   const neighbour = (step: 1 | -1): ReactElement => (
     <Touch
       tabIndex={-1}
-      aria-label={t(step > 0 ? 'timeStop.more' : 'timeStop.fewer', { unit: label })}
+      aria-label={`${twoDigits(input.step(value, step))} ${label}`}
       // A browser also sends a click when a drag ends.
       onPress={() => input.dragged() || onChange(input.step(value, step))}
       style={styles.slot}

@@ -10,13 +10,13 @@ import { Words } from './Words';
 
 const GAP = 6;
 
-/** Below this many points of text width, a full row of chips would be too narrow to tap or read. */
-const NARROW_BELOW = 370;
+/** The window width, at normal text size, that a full row of chips needs to be tapped and read. */
+const FULL_ROW_WIDTH = 370;
 
 interface ChipProps {
   label: string;
-  /** What a screen reader says, where the label is an abbreviation. */
-  spoken?: string;
+  /** What a screen reader adds, where the label is an abbreviation. */
+  accessibilityHint?: string;
   /** Leave out for a chip that acts and holds no state. */
   selected?: boolean;
   locked?: boolean;
@@ -26,7 +26,7 @@ interface ChipProps {
 
 export function Chip({
   label,
-  spoken = label,
+
   selected,
   locked,
   ...touch
@@ -41,7 +41,7 @@ export function Chip({
       {...touch}
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      aria-label={locked ? t('common.locked', { name: spoken }) : spoken}
+      aria-label={locked ? t('common.locked', { name: label }) : label}
       style={[styles.chip, colors]}
     >
       {locked && <Glyph name="lock" color={palette.faint} size={12} />}
@@ -52,7 +52,7 @@ export function Chip({
   );
 }
 
-/** Even columns, halved on a small screen or with large text. */
+/** Even columns, fewer on a small screen or with large text. */
 export function ChipGrid({
   columns,
   children,
@@ -61,8 +61,8 @@ export function ChipGrid({
   children: ReactNode;
 }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const narrow = width / fontScale < NARROW_BELOW;
-  const share = 100 / (narrow ? Math.max(2, Math.ceil(columns / 2)) : columns);
+  const parts = Math.ceil((FULL_ROW_WIDTH * fontScale) / width);
+  const share = 100 / Math.ceil(columns / parts);
   return (
     <View style={styles.grid}>
       {Children.map(children, (chip) => (
@@ -85,6 +85,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.full,
     borderWidth: 1,
   },
-  label: { flexShrink: 1, fontSize: TYPE.small, fontWeight: '600', textAlign: 'center' },
+  label: {
+    flexShrink: 1,
+    minWidth: 0,
+    fontSize: TYPE.small,
+    fontWeight: '600',
+    textAlign: 'center',
+  },
   bold: { fontWeight: '800' },
 });

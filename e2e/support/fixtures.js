@@ -1,0 +1,102 @@
+const base = require('@playwright/test');
+
+const { serve } = require('../../scripts/serve');
+
+const { expect } = base;
+const utc = (text) => new Date(`${text.includes('T') ? text : `2027-01-06T${text}`}Z`);
+
+/** Runs in the page: notes each notification and sound, and lets both go ahead. */
+function listen() {
+  window.notified = [];
+  window.played = [];
+  window.Notification = new Proxy(Notification, {
+    construct(Real, [title, options]) {
+      window.notified.push({ title, silent: options.silent, at: Date.now() });
+      return new Real(title, options);
+    },
+  });
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = async function () {
+    const at = Date.now();
+    await play.call(this);
+    window.played.push({ sound: this.src.match(/(\w+)\.\w+\.wav$/)[1], at });
+  };
+}
+
+const hms = (ms) => new Date(ms).toISOString().slice(11, 19);
+
+/** The app in one tab, as its user sees and hears it. */
+function drive(page) {
+  const app = {
+    page,
+    id: (handle) => page.getByTestId(handle),
+    async press(...handles) {
+      for (const handle of handles) await app.id(handle).click();
+    },
+    closeSheet: () => page.getByRole('button', { name: /^(Close|閉じる)$/ }).click(),
+    onboard: () => app.press('onboarding-next', 'onboarding-next'),
+    goPro: () => app.press('tab-settings', 'see-pro', 'buy-lifetime'),
+    async enableAll() {
+      await app.goPro();
+      const others = ['1m', '5m', '15m', '30m', '4H', '1D'].map((id) => `enable-${id}`);
+      await app.press('tab-timeframes', ...others, 'tab-home');
+    },
+    /** A headless tab is never hidden, so the page is told that it is. */
+    setHidden: (hidden) =>
+      page.evaluate((value) => {
+        Object.defineProperty(document, 'hidden', { configurable: true, value });
+        Object.defineProperty(document, 'visibilityState', {
+          configurable: true,
+          value: value ? 'hidden' : 'visible',
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, hidden),
+    /** Lets the paused clock run on to this time. */
+    runTo: async (at) => page.clock.runFor(utc(at) - (await page.evaluate(() => Date.now()))),
+    /** Jumps to this time, as a computer that has slept does. */
+    skipTo: (at) => page.clock.pauseAt(utc(at)),
+    titles: () => page.evaluate(() => window.notified.map((one) => one.title)),
+    notified: async () =>
+      (await page.evaluate(() => window.notified)).map(({ at, title }) => `${hms(at)} ${title}`),
+    played: () => page.evaluate(() => window.played.map((one) => one.sound)),
+  };
+  return app;
+}
+
+const test = base.test.extend({
+  site: [
+    async ({}, provide) => {
+      const server = await serve('dist');
+      await provide(server.url);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** `open(at)` loads the site in a new tab with the clock paused there, or on the real clock. */
+  async open({ context, site }, provide) {
+    const problems = [];
+    context.on('weberror', (error) => problems.push(String(error.error())));
+    context.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+    context.on('request', (request) => {
+      const url = request.url();
+      if (/^http/.test(url) && !url.startsWith('http://127.0.0.1:'))
+        problems.push(`Request to ${url}`);
+    });
+    await context.addInitScript(listen);
+
+    await provide(async (at, { url = site, onboard = true } = {}) => {
+      if (at) {
+        await context.clock.install({ time: utc(at) - 60_000 });
+        await context.clock.pauseAt(utc(at));
+      }
+      const app = drive(await context.newPage());
+      await app.page.goto(url);
+      if (onboard) await app.onboard();
+      return app;
+    });
+    expect(problems).toEqual([]);
+  },
+});
+
+module.exports = { test, expect, utc };

@@ -1,0 +1,54 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { notificationAsync } from 'expo-haptics';
+
+import { createSystemSpeaker } from '../../src/services/sound/system';
+
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn((file) => ({
+    file,
+    seekTo: jest.fn(async () => {}),
+    play: jest.fn(),
+  })),
+  setAudioModeAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-haptics', () => ({
+  notificationAsync: jest.fn(async () => {}),
+  NotificationFeedbackType: {},
+}));
+jest.mock('../../src/services/sound/files', () => ({
+  SOUND_FILES: { tick: 1, bell: 2, pulse: 3, wood: 4 },
+}));
+
+function attached() {
+  jest.clearAllMocks();
+  const speaker = createSystemSpeaker();
+  const onError = jest.fn();
+  speaker.attach({ onError });
+  return {
+    speaker,
+    onError,
+    players: createAudioPlayer.mock.results.map((result) => result.value),
+  };
+}
+
+test('a ring plays its own file from the start, with a haptic, obeying the silent switch', async () => {
+  const { speaker, players } = attached();
+  expect(await speaker.ring('key', 'pulse')).toBe('played');
+  expect(
+    players.filter((player) => player.play.mock.calls.length).map((player) => player.file),
+  ).toEqual([3]);
+  expect(players[2].seekTo).toHaveBeenCalledWith(0);
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: false,
+    interruptionMode: 'mixWithOthers',
+  });
+});
+
+test('a player that fails is reported, and the haptic still comes', async () => {
+  const { speaker, players, onError } = attached();
+  players[0].seekTo.mockRejectedValue('no audio session');
+  expect(await speaker.ring('key', 'tick')).toBe('silent');
+  expect(onError).toHaveBeenCalledWith('no audio session');
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,136 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
+
+import { byId, maybe, openScreens } from '../support/screens';
+import { HOUR, SECOND } from '../support/time';
+
+test('Home says until when alerts are set, offers short mode, and lists who outranked whom', async () => {
+  const user = await openScreens({ at: '12:00:30' });
+  await user.goPro();
+  await user.press('tab-timeframes', 'enable-1m', 'tab-home');
+  expect(byId('alerts-until')).toHaveTextContent('Alerts set until 13:00Next: 1m at 12:01');
+  expect(byId('short-mode-offer')).toHaveTextContent('Turn on short mode to reach Sat 00:00');
+
+  await user.press('alerts-until');
+  expect(screen.getAllByTestId('coming-alert')).toHaveLength(60);
+  expect(screen.getAllByTestId('coming-alert').at(-1)).toHaveTextContent(
+    '1H · At close · TickRings in place of 1m13:00',
+  );
+  await user.during(() => fireEvent.press(screen.getByLabelText('Close')));
+
+  await user.press('short-mode-offer');
+  expect(byId('alerts-until')).toHaveTextContent(/until Sat 00:00.*1m only while the app is open/);
+  expect(maybe('short-mode-offer')).toBeNull();
+
+  await user.press('tab-timeframes', 'enable-1H', 'tab-home');
+  expect(byId('alerts-until')).toHaveTextContent('Alerts ring only while the app is open');
+});
+
+test('Home promises nothing while alerts are being set, and says when they could not be', async () => {
+  const user = await openScreens();
+  const { system } = user.phone;
+  await user.press('bell');
+  expect(byId('alerts-until')).toHaveTextContent(/^Alerts are off/);
+  Object.assign(system, { callMs: 5, failWhen: (call) => call === 'schedule' });
+  await user.press('bell');
+  expect(byId('alerts-until')).toHaveTextContent(/^Setting alerts/);
+  await user.wait(2 * SECOND);
+  expect(byId('alerts-until')).toHaveTextContent(
+    /^No alerts are set.*could not be set.*schedule failed/,
+  );
+});
+
+test('an alert that has rung is never shown as the next, even with the list unreadable', async () => {
+  const user = await openScreens({ at: '12:59:58' });
+  user.phone.system.failWhen = (call) => call === 'list';
+  await user.wait(3 * SECOND);
+  expect(byId('alerts-until')).toHaveTextContent(/Next: 1H at 14:00/);
+});
+
+test('with permission refused the countdown runs, the bell is disabled and a button opens settings', async () => {
+  const user = await openScreens({ prepare: (phone) => (phone.system.promptAnswer = 'denied') });
+  const { phone } = user;
+  await user.wait(SECOND);
+  expect(byId('countdown-1H')).toHaveTextContent('59:29');
+  expect(byId('bell')).toBeDisabled();
+  await user.pressText('Open system settings');
+  expect(phone.settingsOpened).toBe(1);
+
+  await user.press('tab-time-stop', 'preset-60');
+  expect(byId('time-stop-permission')).toHaveTextContent(/cannot notify/);
+  expect(byId('time-stop-left')).toHaveTextContent('01:00');
+
+  await user.during(phone.leave);
+  phone.system.permission = 'granted';
+  await user.during(phone.return);
+  await user.press('tab-home');
+  expect(maybe('permission-banner')).toBeNull();
+  expect(byId('bell')).toBeChecked();
+  expect(phone.system.pending.size).toBe(61);
+});
+
+test.each(['ios', 'android'])('a permission not yet given offers the prompt on %s', async (os) => {
+  const user = await openScreens({
+    os,
+    prepare: (phone) => (phone.system.promptAnswer = 'undetermined'),
+  });
+  user.phone.system.promptAnswer = 'granted';
+  await user.pressText('Allow');
+  expect(maybe('permission-banner')).toBeNull();
+  expect(user.phone.pendingCandles()).toHaveLength(60);
+});
+
+test('with no timeframe on, Home says how to add one', async () => {
+  const user = await openScreens();
+  await user.press('tab-timeframes', 'enable-1H', 'tab-home');
+  await user.pressText('Choose a timeframe');
+  await user.press('enable-5m', 'tab-settings');
+  expect(screen.getByText('For 5m, your main timeframe.')).toBeOnTheScreen();
+});
+
+test('the display stays awake on Home alone', async () => {
+  const user = await openScreens();
+  const locks = () => screen.UNSAFE_root.findAll((node) => node.type.name === 'WakeLock').length;
+  expect([locks(), useKeepAwake.mock.calls.length > 0]).toEqual([1, true]);
+  await user.press('tab-settings');
+  expect(locks()).toBe(0);
+  await user.press('tab-home');
+  await user.during(user.phone.leave);
+  expect(locks()).toBe(0);
+});
+
+test('a screen reader hears the time left when it asks, and the label does not tick', async () => {
+  const user = await openScreens({ at: '10:17:23' });
+  const label = '1H candle, closes at 11:00. At close.';
+  await user.wait(SECOND);
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '0 h 42 min 36 s left',
+  );
+});
+
+test('the live chip goes through its states, with a preview while it runs', async () => {
+  const user = await openScreens();
+  const away = async (ms) => {
+    await user.during(user.phone.leave);
+    await user.wait(ms);
+    await user.during(user.phone.return);
+  };
+  expect(byId('live-chip')).toHaveTextContent(/tap to start/);
+  await user.press('live-chip');
+  expect(byId('live-chip')).toHaveTextContent(/running/);
+  expect(byId('live-preview')).toHaveTextContent(/12:00:30.*4H 16:00.*1D Thu 00:00/);
+  await away(7.25 * HOUR);
+  expect(byId('live-chip')).toHaveTextContent(/expires in 0:45/);
+  await away(0.75 * HOUR);
+  expect(byId('live-chip')).toHaveTextContent(/tap to restart/);
+  expect(maybe('live-preview')).toBeNull();
+});
+
+test('the live chip says when the system refuses', async () => {
+  const liveClock = { onLockScreen: true, start: async () => 'disabled' };
+  const user = await openScreens({ services: { liveClock } });
+  await user.press('live-chip');
+  expect(byId('live-chip')).toHaveTextContent(/disabled in system settings/);
+});

@@ -1,0 +1,45 @@
+import { byId, maybe, openScreens } from '../support/screens';
+import { DAY, SECOND } from '../support/time';
+
+test('a slow store shows a spinner for 15 s, and a success after that still unlocks', async () => {
+  const user = await openScreens();
+  await user.press('tab-timeframes', 'enable-15m');
+  user.phone.billing.simulate({ delayMs: 20 * SECOND });
+  await user.press('buy-monthly');
+  await user.wait(15 * SECOND - 1);
+  expect(byId('store-spinner')).toBeOnTheScreen();
+  expect(byId('buy-lifetime')).toBeDisabled();
+
+  await user.wait(1);
+  expect(maybe('store-spinner')).toBeNull();
+  expect(byId('toast')).toHaveTextContent(/has not answered in 15 s/);
+
+  await user.wait(5 * SECOND);
+  expect(maybe('upgrade-screen')).toBeNull();
+  expect(byId('enable-15m')).toBeChecked();
+});
+
+test('a cancelled or failed purchase leaves Upgrade open, and only the failure is an error', async () => {
+  const user = await openScreens();
+  await user.press('tab-appearance', 'skin-orbit');
+  expect(maybe('switch-instead')).toBeNull();
+  user.phone.billing.simulate({ outcome: 'cancel' });
+  await user.press('buy-monthly');
+  expect(maybe('toast')).toBeNull();
+  user.phone.billing.simulate({ outcome: 'failure' });
+  await user.press('buy-monthly');
+  expect(byId('upgrade-screen')).toHaveTextContent(/Your plan is unchanged/);
+});
+
+test('the lapse is announced once, on whichever screen is open', async () => {
+  const user = await openScreens();
+  await user.press('tab-timeframes', 'enable-15m', 'buy-monthly');
+  user.kill();
+  await user.phone.clock.advance(30 * DAY);
+  await user.launch();
+  expect([maybe('countdown-15m') !== null, maybe('countdown-1H')]).toEqual([true, null]);
+  await user.press('tab-settings', 'lapse-dismiss');
+  user.kill();
+  await user.launch();
+  expect(maybe('lapse-banner')).toBeNull();
+});

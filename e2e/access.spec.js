@@ -116,7 +116,9 @@ test('one card fills Home, and all seven fit 390x844 with the clock, in every sk
 test('from 1024 wide the tabs are in a top bar and the content is centred', async ({ open }) => {
   const app = await open('12:00:00');
   await app.page.setViewportSize({ width: 1280, height: 800 });
-  await expect.poll(async () => (await app.id('tab-home').boundingBox()).y).toBeLessThan(10);
+  await expect
+    .poll(async () => (await app.id('tab-home').boundingBox())?.y ?? Infinity)
+    .toBeLessThan(10);
   const { x, width } = await app.id('clock').boundingBox();
   expect(x + width / 2).toBeCloseTo(640, -1);
 });

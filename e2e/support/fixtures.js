@@ -65,7 +65,7 @@ function drive(page) {
 
 const test = base.test.extend({
   site: [
-    async ({}, provide) => {
+    async ({ browserName: _ }, provide) => {
       const server = await serve('dist');
       await provide(server.url);
       server.close();

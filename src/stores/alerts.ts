@@ -30,7 +30,7 @@ export interface Alerts {
   coming: Readable<PlannedAlert[]>;
   soundBlocked: Readable<boolean>;
   /** Starts following the stores and the system. Nothing is scheduled before this. */
-  connect(): void;
+  connect(beforeRing: () => void): void;
   askPermission(): Promise<void>;
   sendTest(): Promise<void>;
   preview(sound: SoundName): void;
@@ -96,10 +96,13 @@ export function createAlerts(
         .flatMap((request) => alertAt(configs.get(), request.fireAt) ?? []),
     ),
     soundBlocked,
-    connect() {
+    connect(beforeRing) {
       speaker.attach({ onBlockedChange: soundBlocked.set, onError: notices.faultOf('sound') });
       scheduler.attach({
-        shouldRing: gate,
+        shouldRing(alert) {
+          beforeRing();
+          return gate(alert);
+        },
         onChange() {
           void sync.run();
           void clearDelivered(1);

@@ -62,6 +62,10 @@ export function startApp(services: Services): App {
   const alerts = createAlerts(services, preferences, timeStop.timer, watch, notices);
   const live = createLive(services, records.liveActivity, preferences, watch, notices);
 
+  function showNow(): void {
+    if (foreground.get()) ticker.run();
+  }
+
   function onTick(): void {
     watch.checkClock();
     alerts.ringer.ringDue();
@@ -88,11 +92,12 @@ export function startApp(services: Services): App {
   }
 
   function begin(): void {
-    alerts.connect();
+    // The digit turns first, so that it never waits behind a ring and the top-up that follows.
+    alerts.connect(showNow);
     live.connect();
     followInPageTitle(services, preferences, watch.language);
     ticker.subscribe(onTick);
-    watch.clockJumps.subscribe(() => foreground.get() && ticker.run());
+    watch.clockJumps.subscribe(showNow);
     device.onPresenceChange(onPresenceChange);
     onPresenceChange();
     // A tab opened in the background has its alerts set too.

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { inAppAlertsDue, planAlerts, shortModeReach } from '../../src/core/alertPlan';
 import { IDS, PERIODS, POINTS, rows, TONES, walkAlerts } from '../support/oracle';

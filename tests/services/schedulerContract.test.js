@@ -26,15 +26,19 @@ function browser(clock) {
     if (Notification.permission === 'default') Notification.permission = 'granted';
   };
   global.Notification = Notification;
+  const status = {};
   Object.defineProperty(global, 'navigator', {
     configurable: true,
-    value: { permissions: { query: async () => ({}) } },
+    value: { permissions: { query: async () => status } },
   });
   const speaker = { ring: async (_key, sound) => sounds.push(sound) && 'played' };
   return {
     scheduler: createBrowserScheduler(clock, speaker),
     rung: () => titles.map((title, index) => `${title} ${sounds[index]}`),
-    refuse: () => (Notification.permission = 'denied'),
+    refuse() {
+      Notification.permission = 'denied';
+      status.onchange?.();
+    },
   };
 }
 

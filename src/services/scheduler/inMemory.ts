@@ -5,7 +5,7 @@ import type { Timers } from '../../core/everySecond';
 import type { AlertScheduler, Permission, SchedulerHooks } from './AlertScheduler';
 
 interface Outlet {
-  permission(): Permission;
+  readPermission(): Permission;
   requestPermission(): Promise<unknown>;
   watchPermission(onChange: () => void): void;
   ring(alert: AlertRequest): void;
@@ -18,6 +18,9 @@ export function createInMemoryScheduler(
 ): Omit<AlertScheduler, 'needsOpenPage'> {
   const pending = new Map<string, AlertRequest>();
   let hooks: SchedulerHooks | undefined;
+  // Kept between readings: in a browser each one blocks the page on a call to another process.
+  let permission = outlet.readPermission();
+  const readPermission = (): Permission => (permission = outlet.readPermission());
 
   everySecond(clock, (nowMs) => {
     const before = pending.size;
@@ -25,7 +28,7 @@ export function createInMemoryScheduler(
       if (alert.fireAt > nowMs) return;
       pending.delete(alert.notificationId);
       const ringable = nowMs - alert.fireAt <= TIMER_TOLERANCE_MS;
-      if (ringable && outlet.permission() === 'granted' && (hooks?.shouldRing(alert) ?? true)) {
+      if (ringable && permission === 'granted' && (hooks?.shouldRing(alert) ?? true)) {
         outlet.ring(alert);
       }
     });
@@ -34,7 +37,7 @@ export function createInMemoryScheduler(
 
   return {
     async schedule(request) {
-      if (outlet.permission() !== 'granted') return 'denied';
+      if (permission !== 'granted') return 'denied';
       if (request.fireAt > clock.now()) pending.set(request.notificationId, request);
       return 'scheduled';
     },
@@ -43,16 +46,19 @@ export function createInMemoryScheduler(
     },
     cancelAll: async () => pending.clear(),
     listPending: async () => [...pending.values()],
-    permissionStatus: async () => outlet.permission(),
+    permissionStatus: async () => readPermission(),
     async requestPermission() {
       await outlet.requestPermission();
-      return outlet.permission();
+      return readPermission();
     },
     // Only Android limits how many may stay delivered.
     dismissDelivered: async () => undefined,
     attach(next) {
       hooks = next;
-      outlet.watchPermission(next.onChange);
+      outlet.watchPermission(() => {
+        readPermission();
+        next.onChange();
+      });
     },
   };
 }

@@ -17,7 +17,7 @@ export function createLocalScheduler(clock: Timers): LocalScheduler {
 
   return {
     ...createInMemoryScheduler(clock, {
-      permission: () => permission,
+      readPermission: () => permission,
       async requestPermission() {
         if (permission === 'undetermined') permission = 'granted';
       },

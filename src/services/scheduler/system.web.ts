@@ -8,7 +8,7 @@ import { createInMemoryScheduler } from './inMemory';
 // Safari on iOS has notifications only once the site is installed. Sound alone needs no permission.
 const canNotify = (): boolean => typeof Notification !== 'undefined';
 
-function permission(): Permission {
+function readPermission(): Permission {
   if (!canNotify()) return 'granted';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
@@ -32,7 +32,7 @@ export function createSystemScheduler(clock: Clock, speaker: Speaker): AlertSche
 
   return {
     ...createInMemoryScheduler(clock, {
-      permission,
+      readPermission,
       requestPermission: async () => canNotify() && Notification.requestPermission(),
       watchPermission(onChange) {
         if (!canNotify()) return;

@@ -23,6 +23,9 @@
       #root {
         display: flex;
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: #8793a6 transparent;

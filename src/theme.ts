@@ -31,6 +31,9 @@ export const WARNING_COLORS: Record<Exclude<WarningLevel, 'none'>, string> = {
   amber: '#ff9f1c',
 };
 
+/** The flip clock's two leaves. */
+export const FLAP_COLORS = { upper: '#29333f', lower: '#1e2632' };
+
 export const SCRIM = 'rgba(0, 0, 0, 0.6)';
 
 const DARK = {
@@ -75,6 +78,16 @@ export type Palette = typeof DARK & { accent: string; tint: string };
 export function makePalette(dark: boolean, accent: AccentColor): Palette {
   const { darkTint, light, lightTint } = ACCENTS[accent];
   return dark ? { ...DARK, accent, tint: darkTint } : { ...LIGHT, accent: light, tint: lightTint };
+}
+
+/** The fill and border of a control that can be selected. */
+export function choiceColors(
+  palette: Palette,
+  selected = false,
+): { backgroundColor: string; borderColor: string } {
+  return selected
+    ? { backgroundColor: palette.tint, borderColor: palette.accent }
+    : { backgroundColor: palette.control, borderColor: palette.hairline };
 }
 
 export const PaletteContext = createContext(makePalette(true, '#7c9cff'));

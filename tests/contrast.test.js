@@ -1,5 +1,5 @@
 import { ACCENT_COLORS, TIMER_COLORS } from '../src/core/settings';
-import { makePalette, WARNING_COLORS } from '../src/theme';
+import { FLAP_COLORS, makePalette, WARNING_COLORS } from '../src/theme';
 
 function luminance(hex) {
   const [red, green, blue] = hex.match(/\w\w/g).map((pair) => {
@@ -28,9 +28,12 @@ describe.each(ACCENT_COLORS)('with the accent %s', (accentColor) => {
   });
 
   test('every timer and warning colour reaches 4.5:1 on the face and its flaps', () => {
-    const { card, raised } = makePalette(true, accentColor);
-    expect(tooFaint([...TIMER_COLORS, ...Object.values(WARNING_COLORS)], [card, raised])).toEqual(
-      [],
-    );
+    const { card } = makePalette(true, accentColor);
+    expect(
+      tooFaint(
+        [...TIMER_COLORS, ...Object.values(WARNING_COLORS)],
+        [card, ...Object.values(FLAP_COLORS)],
+      ),
+    ).toEqual([]);
   });
 });

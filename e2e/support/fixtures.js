@@ -99,4 +99,4 @@ const test = base.test.extend({
   },
 });
 
-module.exports = { test, expect, utc };
+module.exports = { test, expect };

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Glyph } from '../icons';
 import { useApp, useSetting, useStore } from '../stores/hooks';
-import { RADIUS, usePalette } from '../theme';
+import { choiceColors, RADIUS, usePalette } from '../theme';
 import { Touch } from '../ui/Touch';
 
 /** Whether candle alerts can ring. Without permission the stored choice waits, unlit. */
@@ -25,9 +25,6 @@ export function Bell(): ReactElement {
     if (permission === 'undetermined') void alerts.askPermission();
   }
 
-  const colors = on
-    ? { backgroundColor: palette.tint, borderColor: palette.accent }
-    : { backgroundColor: palette.control, borderColor: palette.outline };
   return (
     <Touch
       testID="bell"
@@ -36,7 +33,7 @@ export function Bell(): ReactElement {
       aria-checked={on}
       disabled={permission === 'denied'}
       onPress={toggle}
-      style={[styles.bell, colors]}
+      style={[styles.bell, choiceColors(palette, on)]}
     >
       <Glyph name={on ? 'bell' : 'bellOff'} color={on ? palette.accent : palette.soft} />
     </Touch>

@@ -6,7 +6,7 @@ import { twoDigits } from '../core/format';
 import { liveChipState, liveMinutesLeft } from '../core/liveStatus';
 import type { LiveChipState } from '../core/liveStatus';
 import { useApp, useStore, useTick } from '../stores/hooks';
-import { RADIUS, SPACE, TYPE, usePalette } from '../theme';
+import { choiceColors, RADIUS, SPACE, TYPE, usePalette } from '../theme';
 import { Touch } from '../ui/Touch';
 import { Words } from '../ui/Words';
 import type { Tone } from '../ui/Words';
@@ -42,13 +42,21 @@ export function LiveChip(): ReactElement {
       onPress={() => void live.press()}
       style={styles.target}
     >
-      <View
-        style={[styles.chip, { backgroundColor: palette.control, borderColor: palette.hairline }]}
-      >
+      <View style={[styles.chip, choiceColors(palette)]}>
         <View style={[styles.dot, { backgroundColor: palette[DOT_TONES[state]] }]} />
-        <Words tone="soft" look="note" maxFontSizeMultiplier={1.2} style={styles.words}>
-          {t('live.name')} · {t(`live.${state}`, { time })}
-        </Words>
+        <View style={styles.phrases}>
+          {[`${t('live.name')} · `, t(`live.${state}`, { time })].map((phrase, place) => (
+            <Words
+              key={place}
+              tone="soft"
+              look="note"
+              maxFontSizeMultiplier={1.2}
+              style={styles.words}
+            >
+              {phrase}
+            </Words>
+          ))}
+        </View>
       </View>
     </Touch>
   );
@@ -66,5 +74,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   dot: { width: 6, height: 6, borderRadius: RADIUS.full },
+  phrases: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
   words: { flexShrink: 1, fontSize: TYPE.label },
 });

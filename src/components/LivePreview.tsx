@@ -7,12 +7,12 @@ import { PERIOD_SEC } from '../core/timeframes';
 import type { TimeframeId } from '../core/timeframes';
 import { zoneLabel } from '../i18n/dates';
 import { useApp, useTick, useTimeZone } from '../stores/hooks';
-import { SPACE, TYPE, usePalette } from '../theme';
+import { SPACE, TYPE } from '../theme';
 import { Card } from '../ui/Card';
 import { Words } from '../ui/Words';
 import { ClockReading } from './BigClock';
 import { useLiveState } from './LiveChip';
-import { Digits } from './skins/parts';
+import { useTimeLeft } from './skins/parts';
 import { useMoment } from './useMoment';
 
 function ComingClose({ id }: { id: TimeframeId }): ReactElement {
@@ -22,7 +22,7 @@ function ComingClose({ id }: { id: TimeframeId }): ReactElement {
       <Words look="smallFigure" tone="soft">
         {id} {useMoment()(closeAt)}
       </Words>
-      <Digits periodSec={PERIOD_SEC[id]} color={usePalette().text} size={TYPE.note} />
+      <Words look="smallFigure">{useTimeLeft(PERIOD_SEC[id])}</Words>
     </View>
   );
 }

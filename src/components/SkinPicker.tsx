@@ -6,7 +6,7 @@ import { SKINS } from '../core/settings';
 import { PERIOD_SEC } from '../core/timeframes';
 import { Glyph } from '../icons';
 import { useApp, useSetting } from '../stores/hooks';
-import { RADIUS, SPACE, usePalette } from '../theme';
+import { choiceColors, RADIUS, SPACE, usePalette } from '../theme';
 import { Section } from '../ui/Section';
 import { Touch } from '../ui/Touch';
 import { Words } from '../ui/Words';
@@ -28,9 +28,6 @@ export function SkinPicker({ width }: { width: number }): ReactElement {
           const name = t(`skin.${skin}`);
           const selected = skin === current;
           const locked = preferences.isLocked({ kind: 'settings', patch: { skin } });
-          const colors = selected
-            ? { backgroundColor: palette.tint, borderColor: palette.accent }
-            : { backgroundColor: palette.control, borderColor: palette.hairline };
           return (
             <Touch
               key={skin}
@@ -39,7 +36,7 @@ export function SkinPicker({ width }: { width: number }): ReactElement {
               aria-checked={selected}
               aria-label={locked ? t('common.locked', { name }) : name}
               onPress={() => editSettings({ skin })}
-              style={[styles.tile, colors]}
+              style={[styles.tile, choiceColors(palette, selected)]}
             >
               <Face
                 cardProps={{ 'aria-hidden': true }}

@@ -11,8 +11,7 @@ import { MAX_WIDTH } from '../theme';
 import { Card } from '../ui/Card';
 import { useContentWidth } from '../ui/layout';
 import { Page } from '../ui/Page';
-import { Row } from '../ui/Row';
-import { Toggle } from '../ui/Toggle';
+import { ToggleRow } from '../ui/ToggleRow';
 
 export function AppearanceScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,14 +32,12 @@ export function AppearanceScreen(): ReactElement {
         />
       </View>
       <Card>
-        <Row title={t('appearance.dark')}>
-          <Toggle
-            testID="dark-background"
-            label={t('appearance.dark')}
-            on={useSetting('darkBg')}
-            onChange={(darkBg) => editSettings({ darkBg })}
-          />
-        </Row>
+        <ToggleRow
+          testID="dark-background"
+          label={t('appearance.dark')}
+          on={useSetting('darkBg')}
+          onChange={(darkBg) => editSettings({ darkBg })}
+        />
         <ColorPicker setting="timerColor" />
         <ColorPicker setting="accentColor" />
       </Card>

@@ -36,7 +36,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): Rea
     <Page header={<HomeHeader />} maxWidth={MAX_WIDTH.home}>
       <KeepAwake />
       <PermissionBanner testID="permission-banner" title={t('permission.bannerTitle')} />
-      {soundBlocked && bellOn && (
+      {soundBlocked && (bellOn || timing) && (
         <Banner
           testID="sound-banner"
           glyph="muted"

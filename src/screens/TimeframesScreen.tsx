@@ -7,8 +7,7 @@ import type { TimeframeId } from '../core/timeframes';
 import { useApp, useSetting, useStore } from '../stores/hooks';
 import { Card } from '../ui/Card';
 import { Page } from '../ui/Page';
-import { Row } from '../ui/Row';
-import { Toggle } from '../ui/Toggle';
+import { ToggleRow } from '../ui/ToggleRow';
 
 export function TimeframesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,14 +17,13 @@ export function TimeframesScreen(): ReactElement {
   return (
     <Page title={t('tab.timeframes')} subtitle={t('timeframes.subtitle')}>
       <Card>
-        <Row title={t('timeframes.shortMode')} lines={[t('timeframes.shortModeBody')]}>
-          <Toggle
-            testID="short-mode"
-            label={t('timeframes.shortMode')}
-            on={useSetting('shortMode')}
-            onChange={(shortMode) => editSettings({ shortMode })}
-          />
-        </Row>
+        <ToggleRow
+          testID="short-mode"
+          label={t('timeframes.shortMode')}
+          note={t('timeframes.shortModeBody')}
+          on={useSetting('shortMode')}
+          onChange={(shortMode) => editSettings({ shortMode })}
+        />
       </Card>
       {configs.map((config) => (
         <TimeframeRow

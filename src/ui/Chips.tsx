@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Glyph } from '../icons';
-import { RADIUS, SPACE, TYPE, usePalette } from '../theme';
+import { choiceColors, RADIUS, SPACE, TYPE, usePalette } from '../theme';
 import { Touch } from './Touch';
 import { Words } from './Words';
 
@@ -33,16 +33,13 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const colors = selected
-    ? { backgroundColor: palette.tint, borderColor: palette.accent }
-    : { backgroundColor: palette.control, borderColor: palette.hairline };
   return (
     <Touch
       {...touch}
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       aria-label={locked ? t('common.locked', { name: label }) : label}
-      style={[styles.chip, colors]}
+      style={[styles.chip, choiceColors(palette, selected)]}
     >
       {locked && <Glyph name="lock" color={palette.faint} size={12} />}
       <Words tone={selected ? 'accent' : 'soft'} style={[styles.label, selected && styles.bold]}>
@@ -81,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.full,
     borderWidth: 1,
   },

@@ -3,6 +3,9 @@ import { StyleSheet, Text } from 'react-native';
 
 import { MONO_ADVANCE, MONO_FONT } from '../theme';
 
+/** A phone rounds each glyph to its pixels, and an exact fit could then wrap. */
+const ROUNDING_ROOM = 3;
+
 interface Props {
   children: string;
   size: number;
@@ -12,7 +15,7 @@ interface Props {
 
 /** The largest size, up to `maxSize`, at which that many figures fit the width. */
 export function fitFigures(characters: number, width: number, maxSize: number): number {
-  return Math.min(maxSize, Math.floor(width / (characters * MONO_ADVANCE)));
+  return Math.min(maxSize, Math.floor((width - ROUNDING_ROOM) / (characters * MONO_ADVANCE)));
 }
 
 /** Large figures. They are fitted to their box, so the system's text size does not apply. */

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, usePalette } from '../theme';
 import { Touch } from './Touch';
 
-interface Props {
+export interface ToggleProps {
   label: string;
   on: boolean;
   onChange(on: boolean): void;
   testID?: string;
 }
 
-export function Toggle({ label, on, onChange, testID }: Props): ReactElement {
+export function Toggle({ label, on, onChange, testID }: ToggleProps): ReactElement {
   const { accent, card, control, faint } = usePalette();
   const track = on
     ? { backgroundColor: accent, borderColor: accent, alignItems: 'flex-end' as const }

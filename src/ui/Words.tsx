@@ -14,7 +14,9 @@ interface Props extends TextProps {
 /** All text but the large figures. Words are in the system sans, figures in the monospace. */
 export function Words({ look = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
   const color = usePalette()[tone];
-  return <Text style={[styles[look], { color }, style]} {...rest} />;
+  return (
+    <Text lineBreakStrategyIOS="hangul-word" style={[styles[look], { color }, style]} {...rest} />
+  );
 }
 
 const styles = StyleSheet.create({

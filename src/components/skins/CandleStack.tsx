@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../theme';
-import { Digits, sizeFor, skinStyles, useStepsElapsed } from './parts';
+import { Digits, Stage, useProgress } from './parts';
 import type { SkinProps } from './parts';
 
 /** A fixed pattern that looks like a chart: where each body starts and ends, from the top. */
@@ -23,17 +23,14 @@ const BODIES = [
 ] as const;
 
 /** One more candle is lit for each twelfth of the period. */
-function Candles({
-  periodSec,
-  trim,
-  height,
-}: Pick<SkinProps, 'periodSec' | 'trim'> & { height: number }): ReactElement {
+function Candles({ periodSec, trim, maxSize, solo }: SkinProps): ReactElement {
+  const height = solo ? 96 : maxSize * 0.65;
   const { outline } = usePalette();
-  const forming = useStepsElapsed(periodSec, BODIES.length);
+  const progress = useProgress(periodSec, BODIES.length);
   return (
     <View style={[styles.candles, { height }]}>
       {BODIES.map(([from, to], place) => {
-        const color = place <= forming ? trim : outline;
+        const color = place / BODIES.length <= progress ? trim : outline;
         const wick = { top: (from - 0.15) * height, height: (to - from + 0.3) * height };
         const body = { top: from * height, height: (to - from) * height };
         return (
@@ -47,23 +44,11 @@ function Candles({
   );
 }
 
-export function CandleStack({
-  periodSec,
-  color,
-  trim,
-  width,
-  maxSize,
-  solo,
-  testID,
-}: SkinProps): ReactElement {
-  const size = sizeFor(periodSec, width, maxSize);
+export function CandleStack(props: SkinProps): ReactElement {
   return (
-    <View style={skinStyles.skin}>
-      <View style={skinStyles.stage}>
-        <Digits periodSec={periodSec} color={color} size={size} testID={testID} />
-      </View>
-      <Candles periodSec={periodSec} trim={trim} height={solo ? 96 : maxSize * 0.65} />
-    </View>
+    <Stage progress={<Candles {...props} />}>
+      <Digits {...props} />
+    </Stage>
   );
 }
 

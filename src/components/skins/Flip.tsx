@@ -2,9 +2,9 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '../../theme';
+import { FLAP_COLORS, usePalette } from '../../theme';
 import { Figures } from '../../ui/Figures';
-import { ProgressBar, sizeFor, skinStyles, useTimeLeft } from './parts';
+import { ProgressBar, sizeFor, Stage, useTimeLeft } from './parts';
 import type { SkinProps } from './parts';
 
 /** The share of the width that is left for figures once each has its flap. */
@@ -18,7 +18,7 @@ interface FlapProps {
 }
 
 const Flap = memo(function Flap({ character, color, size }: FlapProps): ReactElement {
-  const { control, raised, page } = usePalette();
+  const { page } = usePalette();
   const figure = (
     <Figures size={size} color={color}>
       {character}
@@ -30,8 +30,8 @@ const Flap = memo(function Flap({ character, color, size }: FlapProps): ReactEle
   const hinge = size < HINGE_OVER_FROM ? { height: 1 } : { height: 2, zIndex: 1 };
   const shape = { padding: size * 0.1, margin: size * 0.025, borderRadius: size * 0.14 };
   return (
-    <View style={[styles.flap, shape, { backgroundColor: control }]}>
-      <View style={[styles.upperLeaf, { backgroundColor: raised }]} />
+    <View style={[styles.flap, shape, { backgroundColor: FLAP_COLORS.lower }]}>
+      <View style={[styles.upperLeaf, { backgroundColor: FLAP_COLORS.upper }]} />
       <View style={[styles.hinge, hinge, { backgroundColor: page }]} />
       {figure}
     </View>
@@ -51,12 +51,9 @@ function Flaps({ periodSec, color, width, maxSize, testID }: SkinProps): ReactEl
 
 export function Flip(props: SkinProps): ReactElement {
   return (
-    <View style={skinStyles.skin}>
-      <View style={skinStyles.stage}>
-        <Flaps {...props} />
-      </View>
-      <ProgressBar periodSec={props.periodSec} trim={props.trim} />
-    </View>
+    <Stage progress={<ProgressBar {...props} />}>
+      <Flaps {...props} />
+    </Stage>
   );
 }
 

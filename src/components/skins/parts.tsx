@@ -1,34 +1,38 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { secondsLeft, stepsElapsed } from '../../core/candles';
 import { formatRemaining } from '../../core/format';
 import { useTick } from '../../stores/hooks';
-import { RADIUS, usePalette } from '../../theme';
+import { RADIUS, SPACE, usePalette } from '../../theme';
 import { Figures, fitFigures } from '../../ui/Figures';
 
 /** Fine enough to look continuous; a long candle's progress then redraws only now and then. */
-export const PROGRESS_STEPS = 120;
+const PROGRESS_STEPS = 120;
 
-export interface SkinProps {
+export interface DigitsProps {
   periodSec: number;
-  /** For the figures: the timer colour, or the warning colour. */
+  /** The timer colour, or the warning colour. */
   color: string;
-  /** For the progress: the accent, or the warning colour. */
-  trim: string;
   width: number;
   maxSize: number;
+  testID?: string;
+}
+
+export interface SkinProps extends DigitsProps {
+  /** For the progress: the accent, or the warning colour. */
+  trim: string;
   /** The card has the screen to itself. */
   solo?: boolean;
-  testID?: string;
 }
 
 export function useTimeLeft(periodSec: number): string {
   return useTick((now) => formatRemaining(secondsLeft(now, periodSec)));
 }
 
-export function useStepsElapsed(periodSec: number, steps: number): number {
-  return useTick((now) => stepsElapsed(now, periodSec, steps));
+/** The share of the candle that has passed, in whole steps. */
+export function useProgress(periodSec: number, steps = PROGRESS_STEPS): number {
+  return useTick((now) => stepsElapsed(now, periodSec, steps)) / steps;
 }
 
 /** Sized for the candle's longest reading, so that the figures keep one size all through it. */
@@ -36,18 +40,20 @@ export function sizeFor(periodSec: number, width: number, maxSize: number): numb
   return fitFigures(formatRemaining(periodSec).length, width, maxSize);
 }
 
-type DigitsProps = Pick<SkinProps, 'periodSec' | 'color' | 'testID'> & { size: number };
-
-export function Digits({ periodSec, ...figures }: DigitsProps): ReactElement {
-  return <Figures {...figures}>{useTimeLeft(periodSec)}</Figures>;
+export function Digits({ periodSec, color, width, maxSize, testID }: DigitsProps): ReactElement {
+  return (
+    <Figures testID={testID} color={color} size={sizeFor(periodSec, width, maxSize)}>
+      {useTimeLeft(periodSec)}
+    </Figures>
+  );
 }
 
-function BarFill({ periodSec, trim }: Pick<SkinProps, 'periodSec' | 'trim'>): ReactElement {
-  const percent = (useStepsElapsed(periodSec, PROGRESS_STEPS) * 100) / PROGRESS_STEPS;
-  return <View style={[styles.fill, { width: `${percent}%`, backgroundColor: trim }]} />;
+function BarFill({ periodSec, trim }: SkinProps): ReactElement {
+  const width = `${useProgress(periodSec) * 100}%` as const;
+  return <View style={[styles.fill, { width, backgroundColor: trim }]} />;
 }
 
-export function ProgressBar(props: Pick<SkinProps, 'periodSec' | 'trim'>): ReactElement {
+export function ProgressBar(props: SkinProps): ReactElement {
   return (
     <View style={[styles.track, { backgroundColor: usePalette().raised }]}>
       <BarFill {...props} />
@@ -55,12 +61,27 @@ export function ProgressBar(props: Pick<SkinProps, 'periodSec' | 'trim'>): React
   );
 }
 
+/** The figures, centred in all the room there is, over the skin's way of showing progress. */
+export function Stage({
+  progress,
+  children,
+}: {
+  progress: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.stage}>
+      <View style={centred}>{children}</View>
+      {progress}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  stage: { flexGrow: 1, gap: SPACE.xs },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   track: { height: 4, borderRadius: RADIUS.full, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: RADIUS.full },
 });
 
-export const skinStyles = StyleSheet.create({
-  skin: { flexGrow: 1, gap: 4 },
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-});
+export const { centred } = styles;

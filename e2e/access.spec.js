@@ -1,4 +1,4 @@
-const { test, expect } = require('./support/fixtures');
+const { test, expect, SKINS } = require('./support/fixtures');
 
 const TABS = ['home', 'timeframes', 'time-stop', 'appearance', 'settings'];
 
@@ -104,12 +104,22 @@ test('one card fills Home, and all seven fit 390x844 with the clock, in every sk
   await app.press('silent-note-dismiss');
   expect((await cards.boundingBox()).height).toBeGreaterThan(400);
   await app.enableAll();
-  for (const skin of ['flip', 'glass', 'orbit', 'candleStack', 'minimal']) {
+  for (const skin of SKINS) {
     await app.press('tab-appearance', `skin-${skin}`, 'tab-home');
     await expect(cards).toHaveCount(7);
     for (const part of [app.id('clock'), cards.last()])
       await expect(part).toBeInViewport({ ratio: 1 });
     expect(await app.page.evaluate(findLayoutFaults)).toEqual([]);
+  }
+});
+
+test('on a phone held sideways the countdown is whole, in every skin', async ({ open }) => {
+  const app = await open('12:00:20');
+  await app.page.setViewportSize({ width: 844, height: 390 });
+  await app.goPro();
+  for (const skin of SKINS) {
+    await app.press('tab-appearance', `skin-${skin}`, 'tab-home');
+    await expect(app.id('countdown-1H')).toBeInViewport({ ratio: 1 });
   }
 });
 

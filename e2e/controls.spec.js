@@ -1,6 +1,4 @@
-const { test, expect } = require('./support/fixtures');
-
-const SKINS = ['minimal', 'flip', 'glass', 'orbit', 'candleStack'];
+const { test, expect, SKINS } = require('./support/fixtures');
 
 test('each zone choice changes the clock and the close time, and never the countdown', async ({
   open,
@@ -110,6 +108,19 @@ test('the wheels turn by tap, drag and keys, and +1 min stops at the 4 h cap', a
   await app.press('time-stop-add');
   await expect(app.id('time-stop-deadline')).toHaveText('16:00:00');
   await expect(app.id('time-stop-add')).toBeDisabled();
+});
+
+test('on a small screen a new Time Stop scrolls into view, and its end closes the question', async ({
+  open,
+}) => {
+  const app = await open('12:00:00');
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.press('tab-time-stop', 'time-stop-start');
+  await expect(app.id('time-stop-left')).toBeInViewport();
+  await app.press('preset-60');
+  await app.skipTo('12:15:00');
+  await expect(app.id('time-stop-replace')).toBeHidden();
+  await app.press('time-stop-exit');
 });
 
 test('the silent-switch note is shown once', async ({ open }) => {

@@ -109,6 +109,13 @@ test('where notifications cannot be constructed, the service worker shows them',
   await expect.poll(app.titles).toEqual(['Test alert']);
 });
 
+test('a browser with no locks still rings', async ({ open }) => {
+  const app = await open('12:59:58');
+  await app.page.evaluate(() => delete Navigator.prototype.locks);
+  await app.runTo('13:00:00');
+  await expect.poll(app.played).toEqual(['tick']);
+});
+
 test.describe('with notifications refused', () => {
   test.use({ permissions: [] });
 

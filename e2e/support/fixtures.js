@@ -3,6 +3,7 @@ const base = require('@playwright/test');
 const { serve } = require('../../scripts/serve');
 
 const { expect } = base;
+const SKINS = ['minimal', 'flip', 'glass', 'orbit', 'candleStack'];
 const utc = (text) => new Date(`${text.includes('T') ? text : `2027-01-06T${text}`}Z`);
 
 /** Runs in the page: notes each notification and sound, and lets both go ahead. */
@@ -99,4 +100,4 @@ const test = base.test.extend({
   },
 });
 
-module.exports = { test, expect };
+module.exports = { test, expect, SKINS };

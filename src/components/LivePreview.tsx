@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.sm,
   },
-  closes: { gap: SPACE.xs },
+  closes: { flexShrink: 1, gap: SPACE.xs },
 });

@@ -10,6 +10,7 @@ import { HomeHeader } from '../components/HomeHeader';
 import { KeepAwake } from '../components/KeepAwake';
 import { LivePreview } from '../components/LivePreview';
 import { PermissionBanner } from '../components/PermissionBanner';
+import { SilencedBanner } from '../components/SilencedBanner';
 import type { TabRoutes } from '../components/tabList';
 import { TimeStopCard } from '../components/TimeStopCard';
 import { useApp, useSetting, useStore } from '../stores/hooks';
@@ -36,6 +37,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): Rea
     <Page header={<HomeHeader />} maxWidth={MAX_WIDTH.home}>
       <KeepAwake />
       <PermissionBanner testID="permission-banner" title={t('permission.bannerTitle')} />
+      <SilencedBanner />
       {soundBlocked && (bellOn || timing) && (
         <Banner
           testID="sound-banner"

@@ -24,6 +24,8 @@ export function TimeStopScreen(): ReactElement {
   const { phase, assured, cause } = useStore(alerts.sync.report);
   const [replacementSec, setReplacementSec] = useState<number | null>(null);
   const running = timer.state === 'running';
+  // With the timer over there is nothing to replace, and the question would hide "Exit".
+  if (!running && replacementSec !== null) setReplacementSec(null);
   const alertSet = assured.some(
     (alert) => alert.notificationId === timer.notificationId && alert.fireAt === timer.deadline,
   );
@@ -32,7 +34,7 @@ export function TimeStopScreen(): ReactElement {
   const keepRunning = (): void => setReplacementSec(null);
 
   return (
-    <Page title={t('tab.timeStop')} subtitle={t('timeStop.subtitle')}>
+    <Page scrollKey={timer.id} title={t('tab.timeStop')} subtitle={t('timeStop.subtitle')}>
       <PermissionBanner testID="time-stop-permission" title={t('timeStop.cannotNotify')} />
       {running && phase === 'failed' && !alertSet && (
         <Banner

@@ -4,6 +4,7 @@ import type { PlannedAlert } from '../core/alertPlan';
 import { candleAlertId, isCandleAlertId, TIME_STOP_ALERT_ID } from '../core/alertRequest';
 import type { Timers } from '../core/everySecond';
 import type { TimeframeId } from '../core/timeframes';
+import { TIME_STOP_SOUND } from '../core/timeStop';
 import type { TimeStop } from '../core/timeStop';
 import { t } from '../i18n';
 import type { Preferences } from './preferences';
@@ -48,7 +49,7 @@ export function timeStopLane(timer: Readable<TimeStop>, clock: Timers): AlertLan
           fireAt: deadline,
           title: t('alert.timeStopTitle'),
           body: t('alert.timeStopBody'),
-          sound: 'bell',
+          sound: TIME_STOP_SOUND,
         },
       ];
     },

@@ -29,6 +29,8 @@ export interface Alerts {
   /** The candle alerts that Home may promise: pending in the system, with no gap. */
   coming: Readable<PlannedAlert[]>;
   soundBlocked: Readable<boolean>;
+  silenced: Readable<SoundName[]>;
+  readSilenced(): Promise<void>;
   /** Starts following the stores and the system. Nothing is scheduled before this. */
   connect(beforeRing: () => void): void;
   askPermission(): Promise<void>;
@@ -51,6 +53,7 @@ export function createAlerts(
   const sync = createAlertSync(services, lanes, checkClock);
   const gate = createRingGate(clock);
   const soundBlocked = createStore(false);
+  const silenced = createStore<SoundName[]>([]);
 
   // Only what shapes the window, so that a change of colour or zone withdraws no promise.
   const windowShape = derive([configs, settings, language], () => {
@@ -96,6 +99,8 @@ export function createAlerts(
         .flatMap((request) => alertAt(configs.get(), request.fireAt) ?? []),
     ),
     soundBlocked,
+    silenced,
+    readSilenced: () => scheduler.silencedSounds().then(silenced.set, notices.faultOf('silenced')),
     connect(beforeRing) {
       speaker.attach({ onBlockedChange: soundBlocked.set, onError: notices.faultOf('sound') });
       scheduler.attach({

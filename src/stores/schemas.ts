@@ -92,11 +92,11 @@ export const TimeStopSchema: Schema<TimeStop> = v.pipe(
     notificationId: OptionalId,
   }),
   // A lost deadline would read as long past and call a false exit; the start and length give it.
-  v.transform((timer) =>
-    timer.deadline === 0 && timer.startedAt > 0
-      ? { ...timer, deadline: timer.startedAt + timer.durationSec * 1000 }
-      : timer,
-  ),
+  v.transform((timer) => {
+    if (timer.deadline > 0) return timer;
+    if (timer.startedAt === 0) return NO_TIME_STOP;
+    return { ...timer, deadline: timer.startedAt + timer.durationSec * 1000 };
+  }),
 );
 
 export const PlanSchema = lenient<PlanRecord>(

@@ -87,6 +87,7 @@ export function startApp(services: Services): App {
     records.retrySaves();
     void plan.check();
     void alerts.sync.run();
+    void alerts.readSilenced();
     void alerts.clearDelivered(0);
     void live.refresh();
   }

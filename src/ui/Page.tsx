@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,8 @@ interface Props {
   maxWidth?: number;
   /** No tab bar is below, so the page keeps clear of the home bar itself. */
   standalone?: boolean;
+  /** The page scrolls to its top whenever this changes. */
+  scrollKey?: string;
   children: ReactNode;
 }
 
@@ -23,6 +26,10 @@ export function Page(props: Props): ReactElement {
   const { page } = usePalette();
   const insets = useSafeAreaInsets();
   const underTopBar = useIsWide() && !standalone;
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [props.scrollKey]);
   const frame = {
     backgroundColor: page,
     paddingTop: header || underTopBar ? 0 : insets.top,
@@ -33,7 +40,7 @@ export function Page(props: Props): ReactElement {
   return (
     <View role="main" style={[styles.page, frame]}>
       {header}
-      <ScrollView contentContainerStyle={[styles.column, { maxWidth }]}>
+      <ScrollView ref={scroller} contentContainerStyle={[styles.column, { maxWidth }]}>
         {!!title && (
           <View style={styles.heading}>
             <Words look="heading" role="heading">

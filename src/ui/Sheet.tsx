@@ -23,6 +23,7 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactElement
   return (
     <Modal
       transparent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

@@ -38,6 +38,7 @@ function reading({ props }, at) {
   const { size } = props.modifiers.find((modifier) => modifier.$type === 'font');
   const { width } = props.modifiers.findLast((modifier) => modifier.$type === 'frame');
   expect([props.countsDown, props.modifiers.at(-1).$type]).toEqual([false, 'clipped']);
+  expect(props.modifiers).toContainEqual({ $type: 'dynamicTypeSize', size: 'large' });
   return text.slice(-Math.round(width / (size * 0.602)));
 }
 

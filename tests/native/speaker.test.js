@@ -8,6 +8,7 @@ jest.mock('expo-audio', () => ({
     file,
     seekTo: jest.fn(async () => {}),
     play: jest.fn(),
+    pause: jest.fn(),
   })),
   setAudioModeAsync: jest.fn(async () => {}),
 }));
@@ -37,7 +38,9 @@ test('a ring plays its own file from the start, with a haptic, obeying the silen
   expect(
     players.filter((player) => player.play.mock.calls.length).map((player) => player.file),
   ).toEqual([3]);
-  expect(players[2].seekTo).toHaveBeenCalledWith(0);
+  const { pause, seekTo } = players[2];
+  expect(seekTo).toHaveBeenCalledWith(0);
+  expect(pause.mock.invocationCallOrder[0]).toBeLessThan(seekTo.mock.invocationCallOrder[0]);
   expect(notificationAsync).toHaveBeenCalledTimes(1);
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: false,

@@ -134,3 +134,17 @@ test('the live chip says when the system refuses', async () => {
   await user.press('live-chip');
   expect(byId('live-chip')).toHaveTextContent(/disabled in system settings/);
 });
+
+test.each([
+  ['ios', (system) => (system.allowsSound = false)],
+  ['android', (system) => (system.channels.get('alert-tick-v1').importance = 2)],
+])('on %s Home says when system settings mute a sound that is in use', async (os, mute) => {
+  const user = await openScreens({ os });
+  expect(maybe('silenced-banner')).toBeNull();
+  await user.during(user.phone.leave);
+  mute(user.phone.system);
+  await user.during(user.phone.return);
+  expect(byId('silenced-banner')).toHaveTextContent(/will not be heard: Tick\./);
+  await user.press('bell');
+  expect(maybe('silenced-banner')).toBeNull();
+});

@@ -49,6 +49,7 @@ test('iOS alerts are time-sensitive, and in the foreground only the system sound
 
 test('Android with the permission held but notifications switched off counts as denied', async () => {
   const api = {
+    setNotificationHandler() {},
     getPermissionsAsync: async () => ({ status: 'denied', granted: true, canAskAgain: true }),
   };
   expect(await createPhoneScheduler(api, 'android').permissionStatus()).toBe('denied');
@@ -61,4 +62,24 @@ test('a candle request whose data is unreadable is written again', async () => {
   expect(phone.system.writes).toEqual([
     { call: 'schedule', id: phone.pendingCandles()[3].identifier },
   ]);
+});
+
+test.each(['ios', 'android'])(
+  'on %s an alert rings in the foreground even if the app could not load',
+  async (os) => {
+    const phone = await openPhone({ os, at: '12:59:58' });
+    phone.diskFails = () => true;
+    await phone.launch();
+    await phone.clock.advance(5000);
+    expect(phone.heard()).toEqual(['13:00:00 1H candle closed']);
+  },
+);
+
+test('a return after a sleep, which stops the uptime, rewrites the window and loses nothing', async () => {
+  const phone = await openPhone();
+  await phone.leave();
+  await phone.clock.advance(HOUR / 2);
+  phone.process.sleep(HOUR / 4);
+  await phone.return();
+  expect(phone.system.writes.map((write) => write.call)).toEqual(Array(60).fill('schedule'));
 });

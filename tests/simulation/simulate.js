@@ -41,6 +41,8 @@ export async function simulate({ os, seed, days }) {
   };
   let failureShare = 0;
   let forceStopped = false;
+  let slept = false;
+  let spoken;
 
   system.pending.set(STRANGER.identifier, STRANGER);
   system.failWhen = () => chance(failureShare) && ++events.failedCalls;
@@ -99,10 +101,10 @@ export async function simulate({ os, seed, days }) {
   }
 
   async function wake(options) {
+    // A new language, or a sleep that reads as a clock change, has every alert written again.
+    if (slept || phone.languages[0] !== spoken) auditor.allowTimeStopWrite();
+    [slept, spoken] = [false, phone.languages[0]];
     if (!phone.app) return launch(options);
-    // A new language, or Android's sleep reading as a clock change, has every alert written again.
-    if (os === 'android' || phone.languages[0] !== phone.spokeAtWake) auditor.allowTimeStopWrite();
-    phone.spokeAtWake = phone.languages[0];
     return options.foreground ? phone.return() : phone.process.resume();
   }
 
@@ -158,8 +160,8 @@ export async function simulate({ os, seed, days }) {
       phone.process.suspend();
     }
     await wait(longest / 2);
-    if (os === 'android' && chance(0.5))
-      phone.process?.sleep(Math.floor((clock.uptime() - leftAt) / 2));
+    slept = chance(0.5);
+    if (slept) phone.process?.sleep(Math.floor((clock.uptime() - leftAt) / 2));
   }
 
   while (clock.uptime() < days * DAY) {

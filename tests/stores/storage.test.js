@@ -82,6 +82,11 @@ test.each(['{"version":1,"da', '', 'null', '[]', '{"version":1,"data":42}'])(
   },
 );
 
+test('a Time Stop with neither start nor deadline calls no exit', async () => {
+  const damage = (records) => (records['candle-close.time-stop'].data = { state: 'running' });
+  expect((await phoneWithData(damage).launch()).timeStop.timer.get().state).toBe('idle');
+});
+
 test('after a failed read nothing is written or scheduled until a retry succeeds', async () => {
   const phone = phoneWithData();
   const before = new Map(phone.disk);

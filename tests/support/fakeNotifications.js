@@ -20,6 +20,8 @@ export function createFakeNotifications(os, clock) {
     /** Every schedule and cancel that was asked for: { call, id }. */
     writes: [],
     permission: 'granted',
+    allowsSound: true,
+    capDelivered: false,
     promptAnswer: 'granted',
     /** Calls are served one after another, each taking this long. */
     callMs: 0,
@@ -116,7 +118,12 @@ export function createFakeNotifications(os, clock) {
   function permissionAnswer() {
     const { permission } = system;
     const status = os === 'android' && permission === 'undetermined' ? 'denied' : permission;
-    return { status, granted: permission === 'granted', canAskAgain: permission !== 'denied' };
+    return {
+      status,
+      granted: permission === 'granted',
+      canAskAgain: permission !== 'denied',
+      ios: { allowsSound: system.allowsSound },
+    };
   }
 
   function prompt() {
@@ -158,7 +165,7 @@ export function createFakeNotifications(os, clock) {
       });
 
     return {
-      AndroidImportance: { HIGH: 6 },
+      AndroidImportance: { DEFAULT: 5, HIGH: 6 },
       AndroidNotificationPriority: { HIGH: 'high' },
       SchedulableTriggerInputTypes: { DATE: 'date' },
       scheduleNotificationAsync: call('schedule', schedule),
@@ -172,6 +179,9 @@ export function createFakeNotifications(os, clock) {
       ),
       getPermissionsAsync: call('permission', permissionAnswer),
       requestPermissionsAsync: call('prompt', prompt),
+      getNotificationChannelsAsync: call('channels', () =>
+        [...system.channels].map(([id, channel]) => ({ id, ...channel })),
+      ),
       setNotificationChannelAsync: call('channel', setChannel),
       getPresentedNotificationsAsync: call('presented', () =>
         [...system.delivered.values()].map((entry) => ({ request: readBack(entry) })),

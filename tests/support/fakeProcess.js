@@ -15,7 +15,7 @@ export function createProcess(worldClock) {
       held = null;
       jobs.forEach(process.run);
     },
-    /** Android's monotonic clock stands still while the phone sleeps. */
+    /** The monotonic clock stands still while the phone sleeps. */
     sleep: (ms) => void (sleptMs += ms),
     clock: {
       now: worldClock.now,

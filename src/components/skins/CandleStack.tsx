@@ -23,8 +23,8 @@ const BODIES = [
 ] as const;
 
 /** One more candle is lit for each twelfth of the period. */
-function Candles({ periodSec, trim, maxSize, solo }: SkinProps): ReactElement {
-  const height = solo ? 96 : maxSize * 0.65;
+function Candles({ periodSec, trim, maxSize }: SkinProps): ReactElement {
+  const height = maxSize * 0.6;
   const { outline } = usePalette();
   const progress = useProgress(periodSec, BODIES.length);
   return (

@@ -6,8 +6,6 @@ import { Ring } from '../../ui/Ring';
 import { centred, Digits, useProgress } from './parts';
 import type { SkinProps } from './parts';
 
-const SOLO_RING_MAX = 280;
-
 function Satellite({ periodSec, trim, size }: SkinProps & { size: number }): ReactElement {
   const fraction = useProgress(periodSec);
   return <Ring size={size} stroke={2} dot={3 + size / 50} fraction={fraction} color={trim} />;
@@ -16,7 +14,7 @@ function Satellite({ periodSec, trim, size }: SkinProps & { size: number }): Rea
 /** The figures sit inside the orbit where there is room, and beside it where there is not. */
 export function Orbit(props: SkinProps): ReactElement {
   const { width, maxSize, solo } = props;
-  const ring = solo ? Math.min(width, SOLO_RING_MAX) : maxSize * 1.35;
+  const ring = solo ? Math.min(width, maxSize * 1.75) : maxSize * 1.35;
   return (
     <View style={[centred, !solo && styles.beside]}>
       <Satellite {...props} size={ring} />

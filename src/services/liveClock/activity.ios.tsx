@@ -2,6 +2,7 @@ import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   activityBackgroundTint,
   clipped,
+  dynamicTypeSize,
   font,
   foregroundStyle,
   frame,
@@ -29,6 +30,8 @@ function layout(content: LiveContent, environment: LiveActivityEnvironment): Liv
   const figures = (size: number, color: string): ReturnType<typeof font>[] => [
     font({ family: 'Menlo-Bold', size }),
     foregroundStyle(color),
+    // A named font would follow the user's text size, and the boxes below would not.
+    dynamicTypeSize('large'),
   ];
   // A timer takes all the width that it is offered unless it is given one.
   const timerBox = (size: number, characters: number): ReturnType<typeof frame>[] => [

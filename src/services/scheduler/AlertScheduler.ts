@@ -1,4 +1,5 @@
 import type { AlertRequest } from '../../core/alertRequest';
+import type { SoundName } from '../../core/timeframes';
 
 export type Permission = 'undetermined' | 'granted' | 'denied';
 
@@ -19,6 +20,8 @@ export interface AlertScheduler {
   listPending(): Promise<AlertRequest[]>;
   permissionStatus(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
+  /** The sounds whose alerts the user has muted or blocked in the system's settings. */
+  silencedSounds(): Promise<SoundName[]>;
   /** Takes the delivered alerts that `pick` returns out of the notification list. */
   dismissDelivered(pick: (delivered: AlertRequest[]) => AlertRequest[]): Promise<void>;
   attach(hooks: SchedulerHooks): void;

@@ -51,6 +51,7 @@ export function createInMemoryScheduler(
       await outlet.requestPermission();
       return readPermission();
     },
+    silencedSounds: async () => [],
     // Only Android limits how many may stay delivered.
     dismissDelivered: async () => undefined,
     attach(next) {

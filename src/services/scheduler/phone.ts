@@ -5,7 +5,7 @@ import type { AlertRequest } from '../../core/alertRequest';
 import { SOUNDS } from '../../core/timeframes';
 import type { SoundName } from '../../core/timeframes';
 import { t } from '../../i18n';
-import type { AlertScheduler, Permission } from './AlertScheduler';
+import type { AlertScheduler, Permission, SchedulerHooks } from './AlertScheduler';
 
 /** Read-back loses the sound's name, and on iOS the time, so both also travel in `content.data`. */
 const CarriedData = v.object({ fireAt: v.number(), sound: v.picklist(SOUNDS) });
@@ -40,6 +40,22 @@ function shared<T>(call: () => Promise<T>): () => Promise<T> {
 
 export function createPhoneScheduler(api: typeof Notifications, os: string): AlertScheduler {
   let channelNames = '';
+  let hooks: SchedulerHooks | undefined;
+
+  // Set before anything has loaded, because with no handler an open app swallows its alerts.
+  // The system plays the sound in the foreground too; the app adds none of its own.
+  api.setNotificationHandler({
+    async handleNotification({ request }) {
+      const ring = hooks?.shouldRing(readRequest(request)) ?? true;
+      hooks?.onChange();
+      return {
+        shouldShowBanner: ring,
+        shouldShowList: ring,
+        shouldPlaySound: ring,
+        shouldSetBadge: false,
+      };
+    },
+  });
 
   const prepareChannels = shared(async () => {
     const nameOf = (sound: SoundName): string => t('alert.channel', { sound: t(`sound.${sound}`) });
@@ -101,20 +117,17 @@ export function createPhoneScheduler(api: typeof Notifications, os: string): Ale
       // One by one, so that a long list of them holds up no call that sets an alert.
       for (const alert of picked) await api.dismissNotificationAsync(alert.notificationId);
     },
-    attach({ shouldRing, onChange }) {
-      // The system plays the sound in the foreground too; the app adds none of its own.
-      api.setNotificationHandler({
-        async handleNotification({ request }) {
-          const ring = shouldRing(readRequest(request));
-          onChange();
-          return {
-            shouldShowBanner: ring,
-            shouldShowList: ring,
-            shouldPlaySound: ring,
-            shouldSetBadge: false,
-          };
-        },
-      });
+    async silencedSounds() {
+      if (os !== 'android') {
+        return (await api.getPermissionsAsync()).ios?.allowsSound === false ? [...SOUNDS] : [];
+      }
+      const quiet = (await api.getNotificationChannelsAsync())
+        .filter((channel) => channel.importance < api.AndroidImportance.DEFAULT)
+        .map((channel) => channel.id);
+      return SOUNDS.filter((sound) => quiet.includes(channelId(sound)));
+    },
+    attach(next) {
+      hooks = next;
     },
   };
 }

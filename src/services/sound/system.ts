@@ -8,7 +8,12 @@ import type { RingOutcome, Speaker, SpeakerHooks } from './Speaker';
 
 export function createSystemSpeaker(): Speaker {
   // Loaded ahead, so that a ring waits for no file.
-  const players = new Map(SOUNDS.map((name) => [name, createAudioPlayer(SOUND_FILES[name])]));
+  const players = new Map(
+    SOUNDS.map((name) => [
+      name,
+      createAudioPlayer(SOUND_FILES[name], { keepAudioSessionActive: true }),
+    ]),
+  );
   let hooks: SpeakerHooks | undefined;
 
   async function play(sound: SoundName): Promise<RingOutcome> {
@@ -16,6 +21,8 @@ export function createSystemSpeaker(): Speaker {
     notificationAsync(NotificationFeedbackType.Warning).catch(hooks?.onError);
     try {
       const player = players.get(sound);
+      // On Android a finished player restarts on a seek alone, and only `play` checks the ringer.
+      player?.pause();
       await player?.seekTo(0);
       player?.play();
       return 'played';

@@ -10,6 +10,8 @@ export function announceAudible(): void {
 
 /** True in exactly one open tab for a key. A tab that may not play yields to one that may. */
 export async function claimRing(key: string, audible: boolean): Promise<boolean> {
+  // A page served over plain HTTP has no locks, and so no way to ask the other tabs.
+  if (!navigator.locks) return true;
   if (!audible) {
     const { held = [] } = await navigator.locks.query();
     if (held.some((lock) => lock.name === AUDIBLE_LOCK)) return false;

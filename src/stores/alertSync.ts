@@ -100,6 +100,10 @@ export function createAlertSync(
     });
   }
 
+  function giveUp(assured: AlertRequest[]): void {
+    finish('failed', assured, clock.now() + RETRY_AFTER_MS);
+  }
+
   // Every round starts from the system's own list, so the last one is the proof of those before it.
   async function pass(): Promise<void> {
     lastError = undefined;
@@ -116,7 +120,7 @@ export function createAlertSync(
         const firstFireAt = Math.min(...diffs.map((lane) => lane.firstFireAt));
         return finish('settled', assured, firstFireAt + RECHECK_AFTER_MS);
       }
-      if (attemptsLeft-- === 0) return finish('failed', assured, clock.now() + RETRY_AFTER_MS);
+      if (attemptsLeft-- === 0) return giveUp(assured);
       if (pending) await Promise.all(lanes.map((lane) => applyDiff(lane, pending)));
     }
   }
@@ -124,7 +128,11 @@ export function createAlertSync(
   function run(): Promise<void> {
     requests += 1;
     attemptsLeft = ATTEMPTS;
-    return (running ??= pass());
+    // Whatever goes wrong, the pass must end, or no later one could start.
+    return (running ??= pass().catch((cause) => {
+      noteError(cause);
+      giveUp([]);
+    }));
   }
 
   function replan(): void {

@@ -1,5 +1,6 @@
 import { entitlementFrom } from '../../src/core/entitlement';
 import { keepOneTimeframe, needsPro, pickMain } from '../../src/core/tier';
+import { defaultConfig, TIMEFRAME_IDS } from '../../src/core/timeframes';
 import { rows } from '../support/oracle';
 
 const LATER = { updatedAt: '2027-01-02T00:00:00.000Z' };
@@ -35,6 +36,9 @@ test('a lapse keeps the row edited last; ties go to the main one, then the large
   expect(kept({ '5m': LATER, '1H': {} }, '1H')).toEqual(['5m']);
   expect(kept({ '5m': {}, '1H': {}, '1D': {} }, '1H')).toEqual(['1H']);
   expect(kept({ '5m': {}, '1H': {}, '1D': {} }, '5m')).toEqual(['5m']);
+  expect(
+    keepOneTimeframe(rows({ '5m': {}, '1D': {} }).reverse(), '5m').find((one) => one.enabled).id,
+  ).toBe('5m');
   expect(kept({ '5m': {}, '4H': {} }, '1H')).toEqual(['4H']);
 });
 
@@ -59,4 +63,8 @@ test('a month ends at its very instant, and lifetime outranks it', () => {
     product: 'lifetime',
     expiresAt: null,
   });
+});
+
+test('only 1H is on by default', () => {
+  expect(TIMEFRAME_IDS.filter((id) => defaultConfig(id).enabled)).toEqual(['1H']);
 });

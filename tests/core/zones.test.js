@@ -4,7 +4,7 @@ import { planAlerts } from '../../src/core/alertPlan';
 import { nextClose } from '../../src/core/candles';
 import { formatClock } from '../../src/core/format';
 import { resolveZone, wallDay, ZONES } from '../../src/core/zones';
-import { t } from '../../src/i18n';
+import { i18n, t } from '../../src/i18n';
 import { dayLabel, momentLabel, zoneLabel } from '../../src/i18n/dates';
 import { PERIODS, rows } from '../support/oracle';
 import { utc } from '../support/time';
@@ -89,6 +89,7 @@ test('a far instant gets its date, and an alert point its seconds', () => {
   expect(label(utc('2027-01-12 09:00'), 'UTC', '12:00')).toBe('Tue 09:00');
   expect(label(utc('2027-01-13 09:00'), 'UTC', '12:00')).toBe('Wed 09:00, 13 Jan');
   expect(label(utc('12:59:50'), 'UTC', '12:00')).toBe('12:59:50');
+  expect(label(utc('12:00:30'), 'UTC', '12:00')).toBe('12:00:30');
   expect(dayLabel(t, utc('15:00'), 'Asia/Tokyo')).toBe('Thu 7 Jan');
 });
 
@@ -97,4 +98,8 @@ test('a device zone goes by its city, and an unknown one is shown and named as U
   expect(['America/Argentina/Buenos_Aires', 'Asia/Seoul', 'Mars/Olympus', null].map(named)).toEqual(
     ['Buenos Aires', 'Seoul', 'UTC', 'UTC'],
   );
+});
+
+test('a listed zone is named in the user’s language', () => {
+  expect(zoneLabel(i18n.getFixedT('ko'), 'America/New_York')).toBe('뉴욕');
 });

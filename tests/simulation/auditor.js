@@ -130,8 +130,10 @@ export function createAuditor(phone) {
   function judgeNotification(ring) {
     const { id, title, fireAt, at } = ring;
     const label = `${title} for ${iso(fireAt)} at ${iso(at)}`;
-    // Set before a clock change that the app has had no chance to put right.
+    // Set before a clock change that the app has had no chance to put right. An open app can
+    // still silence one that is far off.
     const beyondReach =
+      (!ring.inApp || (at >= fireAt - 500 && at <= fireAt + 10_000)) &&
       ring.setAtUptime <= clockChange.uptime &&
       (!clockChange.repaired || Math.abs(fireAt - clockChange.repairedAt) <= 10_000);
     if (beyondReach && (at < fireAt || at - fireAt > ON_TIME_MS)) {

@@ -89,6 +89,11 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       await phone.leave();
       await phone.clock.advanceTo(utc('12:15:00.300'));
       await phone[arrive]();
+      expect(promised(phone)).toHaveLength(59);
+      expect(phone.pendingCandles().map((entry) => entry.content.body)).toEqual([
+        ...Array(59),
+        LAST,
+      ]);
       await phone.clock.advance(MINUTE);
       expect(phone.heard()).toEqual(['12:15:01 15m candle closed']);
       expect(phone.system.peakCandles).toBe(60);
@@ -245,7 +250,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   });
 
   test('a clock stepped back just after a close does not ring it twice, but an hour back does', async () => {
-    const phone = await open({ at: '12:59:58' });
+    const phone = await open({ at: '12:58:00' });
     await phone.clock.advanceTo(utc('13:00:00.500'));
     phone.setClock(-4 * SECOND);
     await phone.clock.advance(10 * SECOND);
@@ -309,6 +314,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   test('the test alert rings in 5 s and is no part of the window', async () => {
     const phone = await open({ rows: { '1H': { sound: 'wood' } } });
     await phone.app.alerts.sendTest();
+    expect(phone.app.notices.current.get().text).toBe('A test alert will ring in 5 s.');
     phone.app.editSettings({ alertsOn: false });
     await phone.clock.advance(10 * SECOND);
     expect(phone.heard()).toEqual(['12:00:35 Test alert']);
@@ -346,4 +352,65 @@ test('on Android delivered candle alerts never pile up to the point of hiding ne
   expect([...phone.system.delivered.keys()]).toEqual(['time-stop', `candle-${utc('12:35')}`]);
   await phone.return();
   expect([...phone.system.delivered.keys()]).toEqual(['time-stop']);
+});
+
+test('an edit costs one reading before and one after, and an idle app reads nothing', async () => {
+  const phone = await openPhone({ rows: { '1m': {} } });
+  let readings = 0;
+  phone.system.failWhen = (call) => call === 'list' && !++readings;
+  await phone.clock.advanceTo(utc('12:00:59.999'));
+  expect(readings).toBe(0);
+  setRow(phone, '1m', { offsetSec: 5 });
+  await phone.clock.settle();
+  expect(readings).toBe(2);
+});
+
+test('the bell and Cancel each silence an alert that is due but not yet delivered', async () => {
+  const phone = await openPhone({ rows: { '4H': {} } });
+  phone.system.deliveryLagMs = 1000;
+  await phone.choose({ '1m': {} });
+  phone.app.timeStop.start(30);
+  await phone.clock.advanceTo(utc('12:01:00.300'));
+  phone.app.editSettings({ alertsOn: false });
+  phone.app.timeStop.cancel();
+  await phone.clock.advance(5 * SECOND);
+  expect([phone.heard(), report(phone).phase]).toEqual([[], 'settled']);
+});
+
+test('a Time Stop that ends on a close is not listed as a candle alert', async () => {
+  const phone = await openPhone({ rows: { '1m': {} } });
+  phone.app.timeStop.start(30);
+  await phone.clock.settle();
+  expect(promised(phone)).toEqual(times(phone));
+});
+
+test('a test alert without permission says why it was not set', async () => {
+  const phone = await openPhone();
+  phone.system.permission = 'denied';
+  await phone.app.alerts.sendTest();
+  expect(phone.app.notices.current.get()).toEqual({
+    tone: 'bad',
+    text: 'The test alert could not be set.',
+    cause: 'Notifications are not allowed.',
+  });
+});
+
+test('a pass that breaks is reported and does not block the next', async () => {
+  const phone = await openPhone();
+  const broken = jest.spyOn(phone.app.preferences.configs, 'get').mockImplementationOnce(() => {
+    throw new Error('broken pass');
+  });
+  await phone.app.alerts.sync.run();
+  expect(report(phone)).toMatchObject({ phase: 'failed', cause: 'broken pass' });
+  broken.mockRestore();
+  await phone.clock.advance(5 * SECOND);
+  expect(promised(phone)).toHaveLength(60);
+});
+
+test('the zone is read twice a minute, not on every tick', async () => {
+  const phone = await openPhone();
+  let readings = 0;
+  Object.defineProperty(phone, 'zone', { get: () => ++readings && 'UTC' });
+  await phone.clock.advance(2 * MINUTE);
+  expect(readings).toBe(4);
 });

@@ -15,7 +15,7 @@ export function createFakeNotifications(os, clock) {
     pending,
     channels: new Map(),
     delivered: new Map(),
-    /** What the user heard: { id, title, body, sound, fireAt, at, uptime, setAtUptime }. */
+    /** What the user heard: { id, title, body, sound, fireAt, at, uptime, setAtUptime, inApp }. */
     rings: [],
     /** Every schedule and cancel that was asked for: { call, id }. */
     writes: [],
@@ -74,7 +74,8 @@ export function createFakeNotifications(os, clock) {
     const { identifier: id, content, trigger, fireAt, setAtUptime } = entry;
     pending.delete(id);
     if (system.permission !== 'granted') return;
-    if (system.isForeground()) {
+    const inApp = system.isForeground();
+    if (inApp) {
       const behaviour = await handler?.handleNotification({ request: readBack(entry) });
       const asked = ['shouldShowBanner', 'shouldShowList', 'shouldPlaySound'];
       if (!asked.every((key) => behaviour?.[key]) || behaviour.shouldSetBadge === undefined) return;
@@ -93,6 +94,7 @@ export function createFakeNotifications(os, clock) {
       at: clock.now(),
       uptime: clock.uptime(),
       setAtUptime,
+      inApp,
     });
   }
 
@@ -184,7 +186,7 @@ export function createFakeNotifications(os, clock) {
       ),
       setNotificationChannelAsync: call('channel', setChannel),
       getPresentedNotificationsAsync: call('presented', () =>
-        [...system.delivered.values()].map((entry) => ({ request: readBack(entry) })),
+        [...system.delivered.values()].reverse().map((entry) => ({ request: readBack(entry) })),
       ),
       dismissNotificationAsync: call('dismiss', (id) => system.delivered.delete(id)),
       setNotificationHandler: (next) => void (handler = next),

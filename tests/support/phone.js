@@ -25,7 +25,6 @@ export function createPhone({ os = 'ios', at = '12:00:30', zone = 'UTC', service
     diskFails: (_call, _key) => false,
     /** What the app itself played: { key, sound, at, uptime }. */
     played: [],
-    previews: [],
     settingsOpened: 0,
     app: null,
     billing: null,
@@ -109,7 +108,7 @@ export function createPhone({ os = 'ios', at = '12:00:30', zone = 'UTC', service
   };
 
   const speaker = {
-    preview: async (sound) => phone.previews.push(sound),
+    preview: async () => {},
     async ring(key, sound) {
       phone.played.push({ key, sound, at: clock.now(), uptime: clock.uptime() });
       return 'played';

@@ -123,6 +123,20 @@ test('on a small screen a new Time Stop scrolls into view, and its end closes th
   await app.press('time-stop-exit');
 });
 
+test('the progress bar fills with the candle and starts again at the close', async ({ open }) => {
+  const app = await open('12:00:00');
+  await app.press('tab-timeframes', 'enable-1m', 'switch-instead', 'tab-home');
+  const fill = app.page.getByRole('timer', { name: /^1m candle/ }).locator('[style*="%"]');
+  for (const [at, width] of [
+    ['12:00:15', '25%'],
+    ['12:00:45', '75%'],
+    ['12:01:00', '0%'],
+  ]) {
+    await app.runTo(at);
+    await expect(fill).toHaveAttribute('style', new RegExp(`width: ${width}`));
+  }
+});
+
 test('the silent-switch note is shown once', async ({ open }) => {
   const app = await open('12:00:00');
   await app.press('silent-note-dismiss');

@@ -8,8 +8,9 @@ import { DAY_MS, wallDay } from '../core/zones';
 import { dayLabel, zoneLabel } from '../i18n/dates';
 import { useSetting, useTick, useTimeZone } from '../stores/hooks';
 import { SPACE, usePalette } from '../theme';
-import { Figures, fitFigures } from '../ui/Figures';
+import { fitFigures } from '../ui/Figures';
 import { Words } from '../ui/Words';
+import { TickingFigures } from './TickingFigures';
 
 interface ReadingProps {
   timeZone: string;
@@ -19,11 +20,9 @@ interface ReadingProps {
 }
 
 export function ClockReading({ timeZone, format, ...figures }: ReadingProps): ReactElement {
-  const reading = useTick((now) => formatClock(now, timeZone, format));
+  const { text } = usePalette();
   return (
-    <Figures {...figures} color={usePalette().text}>
-      {reading}
-    </Figures>
+    <TickingFigures {...figures} color={text} read={(now) => formatClock(now, timeZone, format)} />
   );
 }
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { secondsUntil } from '../core/candles';
 import { formatClock, formatRemaining } from '../core/format';
-import { useApp, useStore, useTick, useTimeZone } from '../stores/hooks';
+import { useApp, useStore, useTimeZone } from '../stores/hooks';
 import { TYPE, usePalette } from '../theme';
 import { Card } from '../ui/Card';
-import { Figures } from '../ui/Figures';
 import { LinkRow } from '../ui/LinkRow';
+import { TickingFigures } from './TickingFigures';
 
 interface TimeLeftProps {
   deadline: number;
@@ -16,12 +16,8 @@ interface TimeLeftProps {
 }
 
 export function TimeStopLeft({ deadline, ...figures }: TimeLeftProps): ReactElement {
-  const left = useTick((now) => formatRemaining(secondsUntil(deadline, now)));
-  return (
-    <Figures {...figures} color={usePalette().text}>
-      {left}
-    </Figures>
-  );
+  const read = (now: number): string => formatRemaining(secondsUntil(deadline, now));
+  return <TickingFigures {...figures} color={usePalette().text} read={read} />;
 }
 
 export function TimeStopCard({ onPress }: { onPress(): void }): ReactElement {

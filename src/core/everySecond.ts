@@ -1,5 +1,11 @@
 import { wholeSecond } from './candles';
 
+/**
+ * Timers and the wall clock run at different rates while the clock is being corrected. Waking this
+ * long before the second to measure again keeps that difference out of the result.
+ */
+const LAST_LEG_MS = 25;
+
 export interface Timers {
   /** The wall clock, in epoch ms. */
   now(): number;
@@ -16,7 +22,11 @@ export function everySecond(timers: Timers, onSecond: (nowMs: number) => void): 
   let cancel = arm(timers.now());
 
   function arm(nowMs: number): () => void {
-    return timers.setTimer(wake, Math.max(0, second + 1000 - nowMs));
+    const waitMs = second + 1000 - nowMs;
+    return timers.setTimer(
+      wake,
+      waitMs > 2 * LAST_LEG_MS ? waitMs - LAST_LEG_MS : Math.max(0, waitMs),
+    );
   }
 
   function wake(): void {

@@ -1,3 +1,4 @@
+import { secondsLeft } from './candles';
 import type { ClockFormat } from './settings';
 import { wallDate } from './zones';
 
@@ -24,6 +25,11 @@ export function formatRemaining(totalSec: number): string {
   const { hours, minutes, seconds } = splitDuration(totalSec);
   const tail = `${twoDigits(minutes)}:${twoDigits(seconds)}`;
   return hours > 0 ? `${hours}:${tail}` : tail;
+}
+
+/** What a candle's countdown reads. */
+export function timeLeft(nowMs: number, periodSec: number): string {
+  return formatRemaining(secondsLeft(nowMs, periodSec));
 }
 
 /** `HH:mm:ss`, or its last five characters. */

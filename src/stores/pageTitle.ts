@@ -1,6 +1,5 @@
-import { secondsLeft } from '../core/candles';
 import { everySecond } from '../core/everySecond';
-import { formatRemaining } from '../core/format';
+import { timeLeft } from '../core/format';
 import { t } from '../i18n';
 import type { Services } from '../services/Services';
 import type { Preferences } from './preferences';
@@ -17,7 +16,7 @@ export function followInPageTitle(
   const showTitle = (): void => {
     // Each period divides the next, so the shortest one always closes first.
     const nearest = configs.get().find((row) => row.enabled);
-    const time = nearest && formatRemaining(secondsLeft(clock.now(), nearest.periodSec));
+    const time = nearest && timeLeft(clock.now(), nearest.periodSec);
     page.setTitle(nearest ? t('app.tabTitle', { time, timeframe: nearest.id }) : t('app.name'));
   };
   const showLanguage = (): void => page.setLanguage(language.get());

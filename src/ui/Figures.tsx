@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { MONO_ADVANCE, MONO_FONT } from '../theme';
@@ -11,6 +11,7 @@ interface Props {
   size: number;
   color: string;
   testID?: string;
+  ref?: Ref<Text>;
 }
 
 /** The largest size, up to `maxSize`, at which that many figures fit the width. */
@@ -19,10 +20,10 @@ export function fitFigures(characters: number, width: number, maxSize: number): 
 }
 
 /** Large figures. They are fitted to their box, so the system's text size does not apply. */
-export function Figures({ children, size, color, testID }: Props): ReactElement {
+export function Figures({ children, size, color, ...rest }: Props): ReactElement {
   return (
     <Text
-      testID={testID}
+      {...rest}
       allowFontScaling={false}
       style={[styles.figures, { color, fontSize: size, lineHeight: Math.round(size * 1.2) }]}
     >

@@ -1,18 +1,12 @@
 import * as fc from 'fast-check';
 
-import {
-  nextClose,
-  secondsLeft,
-  secondsUntil,
-  stepsElapsed,
-  warningLevel,
-} from '../../src/core/candles';
-import { formatRemaining } from '../../src/core/format';
+import { nextClose, secondsUntil, stepsElapsed, warningLevel } from '../../src/core/candles';
+import { timeLeft } from '../../src/core/format';
 import { PERIOD_SEC } from '../../src/core/timeframes';
 import { PERIODS } from '../support/oracle';
 import { utc } from '../support/time';
 
-const shown = (id, at) => formatRemaining(secondsLeft(utc(at), PERIOD_SEC[id]));
+const shown = (id, at) => timeLeft(utc(at), PERIOD_SEC[id]);
 
 test('the seven periods are those of the exchanges', () => {
   expect(PERIOD_SEC).toEqual(PERIODS);

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { secondsLeft, stepsElapsed } from '../../core/candles';
-import { formatRemaining } from '../../core/format';
+import { stepsElapsed } from '../../core/candles';
+import { formatRemaining, timeLeft } from '../../core/format';
 import { useTick } from '../../stores/hooks';
 import { RADIUS, SPACE, usePalette } from '../../theme';
-import { Figures, fitFigures } from '../../ui/Figures';
+import { fitFigures } from '../../ui/Figures';
+import { useTickingWidth } from '../ticking';
+import { TickingFigures } from '../TickingFigures';
 
 /** Fine enough to look continuous; a long candle's progress then redraws only now and then. */
 const PROGRESS_STEPS = 120;
@@ -27,7 +29,7 @@ export interface SkinProps extends DigitsProps {
 }
 
 export function useTimeLeft(periodSec: number): string {
-  return useTick((now) => formatRemaining(secondsLeft(now, periodSec)));
+  return useTick((now) => timeLeft(now, periodSec));
 }
 
 /** The share of the candle that has passed, in whole steps. */
@@ -41,16 +43,22 @@ export function sizeFor(periodSec: number, width: number, maxSize: number): numb
 }
 
 export function Digits({ periodSec, color, width, maxSize, testID }: DigitsProps): ReactElement {
+  const size = sizeFor(periodSec, width, maxSize);
   return (
-    <Figures testID={testID} color={color} size={sizeFor(periodSec, width, maxSize)}>
-      {useTimeLeft(periodSec)}
-    </Figures>
+    <TickingFigures
+      testID={testID}
+      color={color}
+      size={size}
+      read={(now) => timeLeft(now, periodSec)}
+    />
   );
 }
 
 function BarFill({ periodSec, trim }: SkinProps): ReactElement {
-  const width = `${useProgress(periodSec) * 100}%` as const;
-  return <View style={[styles.fill, { width, backgroundColor: trim }]} />;
+  const [width, ref] = useTickingWidth(
+    (now) => `${(stepsElapsed(now, periodSec, PROGRESS_STEPS) * 100) / PROGRESS_STEPS}%`,
+  );
+  return <View ref={ref} style={[styles.fill, { width, backgroundColor: trim }]} />;
 }
 
 export function ProgressBar(props: SkinProps): ReactElement {

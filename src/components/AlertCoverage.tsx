@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { shortModeReach } from '../core/alertPlan';
-import { isShort } from '../core/timeframes';
-import { useApp, useSetting, useStore } from '../stores/hooks';
+import { ringsInApp, shortModeReach } from '../core/alertPlan';
+import { useApp, useStore } from '../stores/hooks';
 import { SPACE, TYPE, usePalette } from '../theme';
 import { Card } from '../ui/Card';
 import { LinkRow } from '../ui/LinkRow';
@@ -26,9 +25,9 @@ function useCoverage(): RowProps {
   const { phase, cause } = useStore(alerts.sync.report);
   const permission = useStore(alerts.sync.permission);
   const bellOn = useBellOn();
-  const shortMode = useSetting('shortMode');
+  const settings = useStore(preferences.settings);
   const inApp = useStore(preferences.configs).filter(
-    (row) => shortMode && row.enabled && isShort(row.id),
+    (row) => row.enabled && ringsInApp(row.id, settings),
   );
 
   const failed = phase === 'failed';

@@ -6,7 +6,7 @@ import { ACCENT_COLORS, TIMER_COLORS } from '../core/settings';
 import type { AccentColor, TimerColor } from '../core/settings';
 import { Glyph } from '../icons';
 import type { Messages } from '../i18n/en';
-import { useApp, useSetting } from '../stores/hooks';
+import { useApp, useIsLocked, useSetting } from '../stores/hooks';
 import { makePalette, RADIUS, SPACE, usePalette } from '../theme';
 import { Section } from '../ui/Section';
 import { Touch } from '../ui/Touch';
@@ -27,7 +27,8 @@ const MARK = makePalette(true, ACCENT_COLORS[0]).page;
 
 export function ColorPicker({ setting }: { setting: keyof typeof CHOICES }): ReactElement {
   const { t } = useTranslation();
-  const { editSettings, preferences } = useApp();
+  const { editSettings } = useApp();
+  const isLocked = useIsLocked();
   const { accent, outline } = usePalette();
   const current = useSetting(setting);
   return (
@@ -37,7 +38,7 @@ export function ColorPicker({ setting }: { setting: keyof typeof CHOICES }): Rea
           const patch = { [setting]: color };
           const name = t(`color.${NAMES[color]}`);
           const selected = color === current;
-          const locked = preferences.isLocked({ kind: 'settings', patch });
+          const locked = isLocked({ kind: 'settings', patch });
           return (
             <Touch
               key={color}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SKINS } from '../core/settings';
 import { PERIOD_SEC } from '../core/timeframes';
 import { Glyph } from '../icons';
-import { useApp, useSetting } from '../stores/hooks';
+import { useApp, useIsLocked, useSetting } from '../stores/hooks';
 import { choiceColors, RADIUS, SPACE, usePalette } from '../theme';
 import { Section } from '../ui/Section';
 import { Touch } from '../ui/Touch';
@@ -17,7 +17,8 @@ const TILE_INSET = 2 * (SPACE.xs + 1);
 /** Each preview is the live 1m candle, so the warning colours come round every minute. */
 export function SkinPicker({ width }: { width: number }): ReactElement {
   const { t } = useTranslation();
-  const { editSettings, preferences } = useApp();
+  const { editSettings } = useApp();
+  const isLocked = useIsLocked();
   const palette = usePalette();
   const current = useSetting('skin');
   const faceWidth = (width - SPACE.sm) / 2 - TILE_INSET;
@@ -27,7 +28,7 @@ export function SkinPicker({ width }: { width: number }): ReactElement {
         {SKINS.map((skin) => {
           const name = t(`skin.${skin}`);
           const selected = skin === current;
-          const locked = preferences.isLocked({ kind: 'settings', patch: { skin } });
+          const locked = isLocked({ kind: 'settings', patch: { skin } });
           return (
             <Touch
               key={skin}

@@ -6,7 +6,7 @@ import type { Edit, TimeframePatch } from '../core/tier';
 import { SOUNDS } from '../core/timeframes';
 import type { TimeframeConfig } from '../core/timeframes';
 import { Glyph } from '../icons';
-import { useApp } from '../stores/hooks';
+import { useApp, useIsLocked } from '../stores/hooks';
 import { SPACE, usePalette } from '../theme';
 import { Card } from '../ui/Card';
 import { Chip, ChipGrid } from '../ui/Chips';
@@ -25,13 +25,14 @@ interface Props {
 
 export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { alerts, edit, preferences } = useApp();
+  const { alerts, edit } = useApp();
+  const isLocked = useIsLocked();
   const { faint } = usePalette();
   const { id } = config;
   const change = (patch: TimeframePatch): Edit => ({ kind: 'timeframe', id, patch });
   const summary = `${pointLabel(t, config.offsetSec)} · ${t(`sound.${config.sound}`)}`;
   const name = t('timeframes.enable', { timeframe: id });
-  const locked = preferences.isLocked(change({ enabled: !config.enabled }));
+  const locked = isLocked(change({ enabled: !config.enabled }));
 
   return (
     <Card flush>
@@ -68,7 +69,7 @@ export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
                   testID={`sound-${id}-${sound}`}
                   label={t(`sound.${sound}`)}
                   selected={sound === config.sound}
-                  locked={preferences.isLocked(change({ sound }))}
+                  locked={isLocked(change({ sound }))}
                   onPress={() => {
                     alerts.preview(sound);
                     edit(change({ sound }));

@@ -28,7 +28,7 @@ function nextFire(config: TimeframeConfig, afterMs: number): number {
   return nextClose(afterMs + offsetMs, config.periodSec) - offsetMs;
 }
 
-function ringsInApp(id: TimeframeId, { shortMode }: AlertSwitches): boolean {
+export function ringsInApp(id: TimeframeId, { shortMode }: AlertSwitches): boolean {
   return shortMode && isShort(id);
 }
 

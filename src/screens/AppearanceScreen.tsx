@@ -6,7 +6,7 @@ import { ColorPicker } from '../components/ColorPicker';
 import { SkinPicker } from '../components/SkinPicker';
 import { Face } from '../components/skins/Face';
 import { PERIOD_SEC } from '../core/timeframes';
-import { useApp, useSetting, useStore } from '../stores/hooks';
+import { useApp, useSetting } from '../stores/hooks';
 import { MAX_WIDTH } from '../theme';
 import { Card } from '../ui/Card';
 import { useContentWidth } from '../ui/layout';
@@ -15,10 +15,8 @@ import { ToggleRow } from '../ui/ToggleRow';
 
 export function AppearanceScreen(): ReactElement {
   const { t } = useTranslation();
-  const { editSettings, preferences } = useApp();
+  const { editSettings } = useApp();
   const width = useContentWidth(MAX_WIDTH.page);
-  // The locks below follow the tier.
-  useStore(preferences.isPro);
   return (
     <Page title={t('tab.appearance')} subtitle={t('appearance.subtitle')}>
       {/* The daily candle, so that a warning colour hardly ever hides the one being chosen. */}

@@ -6,7 +6,7 @@ import { usePermissionHelp } from '../components/PermissionBanner';
 import { PlanCard } from '../components/PlanCard';
 import { CLOCK_FORMATS } from '../core/settings';
 import { ZONES } from '../core/zones';
-import { useApp, useStore } from '../stores/hooks';
+import { useApp, useIsLocked, useStore } from '../stores/hooks';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip, ChipGrid } from '../ui/Chips';
@@ -17,6 +17,7 @@ import { Section } from '../ui/Section';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { alerts, editSettings, preferences } = useApp();
+  const isLocked = useIsLocked();
   const settings = useStore(preferences.settings);
   const main = useStore(preferences.configs).find((row) => row.id === settings.mainTimeframe);
   const { permission, action, hint } = usePermissionHelp();
@@ -45,7 +46,7 @@ export function SettingsScreen(): ReactElement {
                 testID={`format-${format}`}
                 label={t(`settings.format${format}`)}
                 selected={format === settings.format}
-                locked={preferences.isLocked({ kind: 'settings', patch: { format } })}
+                locked={isLocked({ kind: 'settings', patch: { format } })}
                 onPress={() => editSettings({ format })}
               />
             ))}

@@ -1,6 +1,7 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
 
 import type { Settings } from '../core/settings';
+import type { Edit } from '../core/tier';
 import type { App } from './startApp';
 import type { Readable } from './store';
 
@@ -22,6 +23,14 @@ export function useStore<T>(store: Readable<T>): T {
 export function useSetting<K extends keyof Settings>(key: K): Settings[K] {
   const { settings } = useApp().preferences;
   return useSyncExternalStore(settings.subscribe, () => settings.get()[key]);
+}
+
+/** Tells which edits need Pro, and redraws its component when that can change. */
+export function useIsLocked(): (edit: Edit) => boolean {
+  const { preferences } = useApp();
+  useStore(preferences.isPro);
+  useStore(preferences.configs);
+  return preferences.isLocked;
 }
 
 export function useTimeZone(): string {

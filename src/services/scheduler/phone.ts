@@ -2,7 +2,7 @@ import type * as Notifications from 'expo-notifications';
 import * as v from 'valibot';
 
 import type { AlertRequest } from '../../core/alertRequest';
-import { SOUNDS } from '../../core/timeframes';
+import { DEFAULT_SOUND, SOUNDS } from '../../core/timeframes';
 import type { SoundName } from '../../core/timeframes';
 import { t } from '../../i18n';
 import type { AlertScheduler, Permission, SchedulerHooks } from './AlertScheduler';
@@ -22,7 +22,7 @@ function readRequest({ identifier, content }: Notifications.NotificationRequest)
     // iOS reads an absent body back as null or as an empty string.
     body: content.body || undefined,
     // A request without our data counts as long overdue, so that its lane cancels or rewrites it.
-    ...(carried.success ? carried.output : { fireAt: 0, sound: SOUNDS[0] }),
+    ...(carried.success ? carried.output : { fireAt: 0, sound: DEFAULT_SOUND }),
   };
 }
 

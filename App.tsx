@@ -4,15 +4,15 @@ import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 
-import { Root } from './src/screens/Root';
+import { Root } from './src/navigation/Root';
 import { createLocalBilling } from './src/services/billing/local';
-import { createSystemClock } from './src/services/clock/system';
-import { systemDevice } from './src/services/device/system';
-import { createSystemLiveClock } from './src/services/liveClock/system';
-import { refillInBackground } from './src/services/refill/system';
-import { createSystemScheduler } from './src/services/scheduler/system';
-import { createSystemSpeaker } from './src/services/sound/system';
-import { systemStorage } from './src/services/storage/system';
+import { createSystemClock } from './src/services/clock';
+import { systemDevice } from './src/services/device';
+import { createSystemLiveClock } from './src/services/liveClock';
+import { refillInBackground } from './src/services/refill';
+import { createSystemScheduler } from './src/services/scheduler';
+import { createSystemSpeaker } from './src/services/sound';
+import { systemStorage } from './src/services/storage';
 import { startApp } from './src/stores/startApp';
 import { MONO_FONT } from './src/theme';
 

@@ -1,2 +1,2 @@
-// Answers each message with its id after the delay. See src/services/clock/system.web.ts.
+// Answers each message with its id after the delay. See src/services/clock/index.web.ts.
 self.onmessage = ({ data }) => setTimeout(() => self.postMessage(data.id), data.delayMs);

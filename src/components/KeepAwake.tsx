@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useContext } from 'react';
 import type { ReactElement } from 'react';
 
-import { OnShowContext, useApp, useStore } from '../stores/hooks';
+import { OnShowContext, useApp, useStore } from '../hooks/useApp';
 
 function WakeLock(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Permission } from '../services/scheduler/AlertScheduler';
-import { useApp, useStore } from '../stores/hooks';
+import { useApp, useStore } from '../hooks/useApp';
 import { Banner } from '../ui/Banner';
 import type { ButtonProps } from '../ui/Button';
 

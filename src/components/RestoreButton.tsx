@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApp, useStore } from '../stores/hooks';
+import { useApp, useStore } from '../hooks/useApp';
 import { Button } from '../ui/Button';
 
 export function RestoreButton({ testID }: { testID: string }): ReactElement {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useSetting } from '../stores/hooks';
+import { useSetting } from '../hooks/useApp';
 import { makePalette, PaletteContext } from '../theme';
 
 interface Props {

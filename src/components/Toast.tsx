@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { useApp, useStore } from '../stores/hooks';
+import { useApp, useStore } from '../hooks/useApp';
 import { SPACE, usePalette } from '../theme';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';

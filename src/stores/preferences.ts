@@ -10,7 +10,7 @@ import {
 import type { Edit } from '../core/tier';
 import type { TimeframeConfig, TimeframeId } from '../core/timeframes';
 import { resolveZone } from '../core/zones';
-import type { Records } from './records';
+import type { Records } from './persisted/records';
 import { derive } from './store';
 import type { Readable } from './store';
 

@@ -4,8 +4,8 @@ import { Animated, Platform, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE, usePalette } from '../theme';
 import { ReducedMotionContext } from './motion';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touch } from './PressableBase';
+import { Words } from './AppText';
 
 export interface ButtonProps {
   label: string;

@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Glyph } from '../icons';
 import { choiceColors, RADIUS, SPACE, TYPE, usePalette } from '../theme';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touch } from './PressableBase';
+import { Words } from './AppText';
 
 const GAP = 6;
 

@@ -5,7 +5,7 @@ import { Glyph } from '../icons';
 import { SPACE, usePalette } from '../theme';
 import { Row } from './Row';
 import type { RowProps } from './Row';
-import { Touch } from './Touch';
+import { Touch } from './PressableBase';
 
 interface Props extends RowProps {
   onPress(): void;

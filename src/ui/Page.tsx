@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_WIDTH, SPACE, usePalette } from '../theme';
 import { useIsWide } from './layout';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 interface Props {
   title?: string;

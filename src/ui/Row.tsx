@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph } from '../icons';
 import type { GlyphName } from '../icons';
 import { SPACE, usePalette } from '../theme';
-import { Words } from './Words';
-import type { Tone } from './Words';
+import { Words } from './AppText';
+import type { Tone } from './AppText';
 
 export interface RowProps {
   glyph?: GlyphName;

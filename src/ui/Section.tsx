@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../theme';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 interface Props {
   label: string;

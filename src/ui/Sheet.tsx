@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph } from '../icons';
 import { MAX_WIDTH, RADIUS, SCRIM, SPACE, usePalette } from '../theme';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touch } from './PressableBase';
+import { Words } from './AppText';
 
 interface Props {
   title: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, usePalette } from '../theme';
-import { Touch } from './Touch';
+import { Touch } from './PressableBase';
 
 export interface ToggleProps {
   label: string;

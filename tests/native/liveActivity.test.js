@@ -6,7 +6,7 @@ import { createLiveActivity } from 'expo-widgets';
 
 import { runOffline } from '../../scripts/expo';
 import '../../src/services/liveClock/activity.ios';
-import { liveContent } from '../../src/stores/liveContent';
+import { liveContent } from '../../src/stores/liveClock/content';
 import { HOUR, utc } from '../support/time';
 
 jest.mock('expo-widgets', () => ({ createLiveActivity: jest.fn() }));

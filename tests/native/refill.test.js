@@ -1,7 +1,7 @@
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import { refillInBackground } from '../../src/services/refill/system';
+import { refillInBackground } from '../../src/services/refill';
 
 jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(),

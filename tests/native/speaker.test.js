@@ -1,7 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync } from 'expo-haptics';
 
-import { createSystemSpeaker } from '../../src/services/sound/system';
+import { createSystemSpeaker } from '../../src/services/sound';
 
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn((file) => ({

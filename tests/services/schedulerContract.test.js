@@ -1,6 +1,6 @@
 import { createLocalScheduler } from '../../src/services/scheduler/local';
 import { createPhoneScheduler } from '../../src/services/scheduler/phone';
-import { createSystemScheduler as createBrowserScheduler } from '../../src/services/scheduler/system.web';
+import { createSystemScheduler as createBrowserScheduler } from '../../src/services/scheduler/index.web';
 import { createFakeClock } from '../support/fakeClock';
 import { createFakeNotifications } from '../support/fakeNotifications';
 import { createProcess } from '../support/fakeProcess';

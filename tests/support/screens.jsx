@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { Root } from '../../src/screens/Root';
+import { Root } from '../../src/navigation/Root';
 import { createPhone } from './phone';
 import { utc } from './time';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FLAP_COLORS, usePalette } from '../../theme';
-import { Figures } from '../../ui/Figures';
+import { Figures } from '../../ui/MonoText';
 import { ProgressBar, sizeFor, Stage, useTimeLeft } from './parts';
 import type { SkinProps } from './parts';
 

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { stepsElapsed } from '../../core/candles';
 import { formatRemaining, timeLeft } from '../../core/format';
-import { useTick } from '../../stores/hooks';
+import { useTick } from '../../hooks/useApp';
 import { RADIUS, SPACE, usePalette } from '../../theme';
-import { fitFigures } from '../../ui/Figures';
-import { useTickingWidth } from '../ticking';
-import { TickingFigures } from '../TickingFigures';
+import { fitFigures } from '../../ui/MonoText';
+import { useTickingWidth } from '../../hooks/useTicking';
+import { TickingFigures } from '../TickingText';
 
 /** Fine enough to look continuous; a long candle's progress then redraws only now and then. */
 const PROGRESS_STEPS = 120;

@@ -1,0 +1,109 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import type { FallbackProps } from 'react-error-boundary';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import { Theme } from '../components/Theme';
+import { Toast } from '../components/Toast';
+import { i18n } from '../i18n';
+import { AppContext, useApp, useSetting, useStore } from '../hooks/useApp';
+import { describeCause } from '../stores/toasts';
+import type { App } from '../stores/startApp';
+import { MAX_WIDTH, SPACE } from '../theme';
+import { ReducedMotionContext, useSystemReducedMotion } from '../ui/motion';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { Tabs } from './Tabs';
+import { TroubleScreen } from '../screens/error/ErrorScreen';
+import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
+
+const ABOVE_TAB_BAR = 96;
+
+// The stores live outside React, so they and the alerts run on while the screens are rebuilt.
+function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TroubleScreen
+      title={t('fault.crashTitle')}
+      lines={[t('fault.crashBody'), describeCause(error)]}
+      action={{ label: t('fault.restart'), onPress: resetErrorBoundary }}
+    />
+  );
+}
+
+/** A sheet covers everything else, so while Upgrade is open it shows the toast itself. */
+function Overlay(): ReactElement {
+  const visit = useStore(useApp().upgrade.visit);
+  const { bottom } = useSafeAreaInsets();
+  if (visit) return <UpgradeScreen lockedEdit={visit.lockedEdit} />;
+  return (
+    <View style={[styles.toastLayer, { bottom: bottom + ABOVE_TAB_BAR }]}>
+      <Toast />
+    </View>
+  );
+}
+
+function Content(): ReactElement | null {
+  const { t } = useTranslation();
+  const app = useApp();
+  const loading = useStore(app.loading);
+  const onboarded = useSetting('onboarded');
+  const dark = useSetting('darkBg');
+
+  if (loading.phase === 'loading') return null;
+  if (loading.phase === 'failed') {
+    const action = { label: t('common.retry'), onPress: app.retryLoad };
+    return (
+      <TroubleScreen
+        title={t('fault.loadTitle')}
+        lines={[t('fault.loadBody'), loading.cause]}
+        action={action}
+      />
+    );
+  }
+  return (
+    <>
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      {onboarded ? <Tabs /> : <OnboardingScreen />}
+      <Overlay />
+    </>
+  );
+}
+
+export function Root({ app }: { app: App }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <ReducedMotionContext value={useSystemReducedMotion()}>
+            <AppContext value={app}>
+              <Theme>
+                <ErrorBoundary FallbackComponent={Crashed}>
+                  <Content />
+                </ErrorBoundary>
+              </Theme>
+            </AppContext>
+          </ReducedMotionContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  toastLayer: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_WIDTH.page,
+    paddingHorizontal: SPACE.lg,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
+
+import { TabBar } from './TabBar';
+import type { TabRoutes } from './tabList';
+import { OnShowContext } from '../hooks/useApp';
+import { usePalette } from '../theme';
+import { useIsWide } from '../ui/layout';
+import { AppearanceScreen } from '../screens/appearance/AppearanceScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TimeframesScreen } from '../screens/timeframes/TimeframesScreen';
+import { TimeStopScreen } from '../screens/timeStop/TimeStopScreen';
+
+// Off by default on the web, where a hidden screen would stay in the layout and the tab order.
+enableScreens();
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+
+function OnShow({ children }: { children: ReactNode }): ReactElement {
+  return <OnShowContext value={useIsFocused()}>{children}</OnShowContext>;
+}
+
+const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
+  <OnShow>{children}</OnShow>
+);
+const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+export function Tabs(): ReactElement {
+  const { page } = usePalette();
+  const tabBarPosition = useIsWide() ? 'top' : 'bottom';
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Navigator
+        detachInactiveScreens
+        tabBar={tabBar}
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false, tabBarPosition }}
+      >
+        <Screen name="home" component={HomeScreen} />
+        <Screen name="timeframes" component={TimeframesScreen} />
+        <Screen name="timeStop" component={TimeStopScreen} />
+        <Screen name="appearance" component={AppearanceScreen} />
+        <Screen name="settings" component={SettingsScreen} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ColorPicker } from './ColorPicker';
+import { SkinPicker } from './SkinPicker';
+import { Face } from '../../components/skins/CountdownFace';
+import { PERIOD_SEC } from '../../core/timeframes';
+import { useApp, useSetting } from '../../hooks/useApp';
+import { MAX_WIDTH } from '../../theme';
+import { Card } from '../../ui/Card';
+import { useContentWidth } from '../../ui/layout';
+import { Page } from '../../ui/Page';
+import { ToggleRow } from '../../ui/ToggleRow';
+
+export function AppearanceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { editSettings } = useApp();
+  const width = useContentWidth(MAX_WIDTH.page);
+  return (
+    <Page title={t('tab.appearance')} subtitle={t('appearance.subtitle')}>
+      {/* The daily candle, so that a warning colour hardly ever hides the one being chosen. */}
+      <View>
+        <Face
+          testID="look-preview"
+          skin={useSetting('skin')}
+          periodSec={PERIOD_SEC['1D']}
+          width={width}
+          maxSize={52}
+        />
+      </View>
+      <Card>
+        <ToggleRow
+          testID="dark-background"
+          label={t('appearance.dark')}
+          on={useSetting('darkBg')}
+          onChange={(darkBg) => editSettings({ darkBg })}
+        />
+        <ColorPicker setting="timerColor" />
+        <ColorPicker setting="accentColor" />
+      </Card>
+      <SkinPicker width={width} />
+    </Page>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SKINS } from '../../core/settings';
+import { PERIOD_SEC } from '../../core/timeframes';
+import { Glyph } from '../../icons';
+import { useApp, useIsLocked, useSetting } from '../../hooks/useApp';
+import { choiceColors, RADIUS, SPACE, usePalette } from '../../theme';
+import { Section } from '../../ui/Section';
+import { Touch } from '../../ui/PressableBase';
+import { Words } from '../../ui/AppText';
+import { Face } from '../../components/skins/CountdownFace';
+
+const TILE_INSET = 2 * (SPACE.xs + 1);
+
+/** Each preview is the live 1m candle, so the warning colours come round every minute. */
+export function SkinPicker({ width }: { width: number }): ReactElement {
+  const { t } = useTranslation();
+  const { editSettings } = useApp();
+  const isLocked = useIsLocked();
+  const palette = usePalette();
+  const current = useSetting('skin');
+  const faceWidth = (width - SPACE.sm) / 2 - TILE_INSET;
+  return (
+    <Section exclusive label={t('appearance.skin')}>
+      <View style={styles.tiles}>
+        {SKINS.map((skin) => {
+          const name = t(`skin.${skin}`);
+          const selected = skin === current;
+          const locked = isLocked({ kind: 'settings', patch: { skin } });
+          return (
+            <Touch
+              key={skin}
+              testID={`skin-${skin}`}
+              role="radio"
+              aria-checked={selected}
+              aria-label={locked ? t('common.locked', { name }) : name}
+              onPress={() => editSettings({ skin })}
+              style={[styles.tile, choiceColors(palette, selected)]}
+            >
+              <Face
+                cardProps={{ 'aria-hidden': true }}
+                skin={skin}
+                periodSec={PERIOD_SEC['1m']}
+                width={faceWidth}
+                maxSize={30}
+              />
+              <View style={styles.caption}>
+                {locked && <Glyph name="lock" color={palette.faint} size={12} />}
+                <Words look="strong" tone={selected ? 'accent' : 'soft'} style={styles.name}>
+                  {name}
+                </Words>
+              </View>
+            </Touch>
+          );
+        })}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACE.sm,
+  },
+  tile: {
+    width: '49%',
+    minHeight: 120,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.lg + SPACE.xs,
+    borderWidth: 1,
+  },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    padding: 6,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,114 @@
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ringsInApp, shortModeReach } from '../../core/alertPlan';
+import { useApp, useStore } from '../../hooks/useApp';
+import { SPACE, TYPE, usePalette } from '../../theme';
+import { Card } from '../../ui/Card';
+import { LinkRow } from '../../ui/LinkRow';
+import type { RowProps } from '../../ui/Row';
+import { Touch } from '../../ui/PressableBase';
+import { Words } from '../../ui/AppText';
+import { useBellOn } from './Bell';
+import { ComingAlerts } from './ComingAlerts';
+import { useComingAlerts } from '../../hooks/useConfirmedAlerts';
+import { useMoment } from '../../hooks/useTimeFormatter';
+
+/** What can truthfully be said of the alerts now. */
+function useCoverage(): RowProps {
+  const { t } = useTranslation();
+  const { alerts, preferences } = useApp();
+  const moment = useMoment();
+  const coming = useComingAlerts();
+  const { phase, cause } = useStore(alerts.sync.report);
+  const permission = useStore(alerts.sync.permission);
+  const bellOn = useBellOn();
+  const settings = useStore(preferences.settings);
+  const inApp = useStore(preferences.configs).filter(
+    (row) => row.enabled && ringsInApp(row.id, settings),
+  );
+
+  const failed = phase === 'failed';
+  const trouble = failed ? [t('coverage.failed'), cause] : [];
+  const pageNote = alerts.needsOpenPage && t('coverage.keepPageOpen');
+  const quiet: Omit<RowProps, 'title'> = { glyph: 'bellOff', glyphTone: failed ? 'bad' : 'faint' };
+  const ringing: Omit<RowProps, 'title'> = failed
+    ? { glyph: 'warning', glyphTone: 'bad' }
+    : { glyph: 'bellRing' };
+  const [next, last] = [coming[0], coming.at(-1)];
+
+  if (!bellOn) {
+    const reason = t(permission === 'granted' ? 'coverage.offByBell' : 'coverage.offByPermission');
+    return { ...quiet, title: t('coverage.off'), lines: [reason, ...trouble] };
+  }
+  if (next && last) {
+    return {
+      ...ringing,
+      title: t('coverage.until', { time: moment(last.fireAt) }),
+      lines: [
+        t('coverage.next', { timeframe: next.timeframeId, time: moment(next.fireAt) }),
+        inApp.length > 0 &&
+          t('coverage.inApp', { timeframes: inApp.map((row) => row.id).join(', ') }),
+        pageNote,
+        ...trouble,
+      ],
+    };
+  }
+  if (phase === 'updating')
+    return { ...ringing, title: t('coverage.updating'), lines: [' ', pageNote] };
+  if (inApp.length > 0 && !failed)
+    return { ...ringing, title: t('coverage.inAppOnly'), lines: [pageNote] };
+  return { ...quiet, title: t('coverage.none'), lines: trouble };
+}
+
+function ShortModeOffer(): ReactElement | null {
+  const { t } = useTranslation();
+  const { preferences, editSettings } = useApp();
+  const { hairline } = usePalette();
+  const moment = useMoment();
+  const configs = useStore(preferences.configs);
+  const settings = useStore(preferences.settings);
+  const nextAt = useComingAlerts()[0]?.fireAt;
+  const reach = useMemo(
+    () => nextAt && shortModeReach(configs, settings, nextAt - 1),
+    [configs, settings, nextAt],
+  );
+  if (!reach) return null;
+
+  return (
+    <Touch
+      testID="short-mode-offer"
+      onPress={() => editSettings({ shortMode: true })}
+      style={[styles.offer, { borderColor: hairline }]}
+    >
+      <Words look="strong" tone="accent" style={styles.offerWords}>
+        {t('coverage.offer', { time: moment(reach) })}
+      </Words>
+    </Touch>
+  );
+}
+
+/** Home's promise: until when alerts are set, and which is next. */
+export function AlertCoverage(): ReactElement {
+  const coverage = useCoverage();
+  const [listing, setListing] = useState(false);
+  return (
+    <Card flush>
+      <LinkRow testID="alerts-until" {...coverage} onPress={() => setListing(true)} />
+      <ShortModeOffer />
+      {listing && <ComingAlerts summary={coverage} onClose={() => setListing(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 1,
+  },
+  offerWords: { fontSize: TYPE.small },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Glyph } from '../../icons';
+import { useApp, useSetting, useStore } from '../../hooks/useApp';
+import { choiceColors, RADIUS, usePalette } from '../../theme';
+import { Touch } from '../../ui/PressableBase';
+
+/** Whether candle alerts can ring. Without permission the stored choice waits, unlit. */
+export function useBellOn(): boolean {
+  const permission = useStore(useApp().alerts.sync.permission) ?? 'granted';
+  return useSetting('alertsOn') && permission === 'granted';
+}
+
+export function Bell(): ReactElement {
+  const { t } = useTranslation();
+  const { alerts, editSettings } = useApp();
+  const palette = usePalette();
+  const permission = useStore(alerts.sync.permission);
+  const on = useBellOn();
+
+  function toggle(): void {
+    editSettings({ alertsOn: !on });
+    if (permission === 'undetermined') void alerts.askPermission();
+  }
+
+  return (
+    <Touch
+      testID="bell"
+      role="switch"
+      aria-label={t('home.bell')}
+      aria-checked={on}
+      disabled={permission === 'denied'}
+      onPress={toggle}
+      style={[styles.bell, choiceColors(palette, on)]}
+    >
+      <Glyph name={on ? 'bell' : 'bellOff'} color={on ? palette.accent : palette.soft} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  bell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+  },
+});

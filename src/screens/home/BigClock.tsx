@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatClock } from '../../core/format';
+import type { ClockFormat } from '../../core/settings';
+import { DAY_MS, wallDay } from '../../core/zones';
+import { dayLabel, zoneLabel } from '../../i18n/dates';
+import { useSetting, useTick, useTimeZone } from '../../hooks/useApp';
+import { SPACE, usePalette } from '../../theme';
+import { fitFigures } from '../../ui/MonoText';
+import { Words } from '../../ui/AppText';
+import { TickingFigures } from '../../components/TickingText';
+
+interface ReadingProps {
+  timeZone: string;
+  format?: ClockFormat;
+  size: number;
+  testID?: string;
+}
+
+export function ClockReading({ timeZone, format, ...figures }: ReadingProps): ReactElement {
+  const { text } = usePalette();
+  return (
+    <TickingFigures {...figures} color={text} read={(now) => formatClock(now, timeZone, format)} />
+  );
+}
+
+export function BigClock({ width }: { width: number }): ReactElement {
+  const { t } = useTranslation();
+  const timeZone = useTimeZone();
+  const today = useTick((now) => wallDay(now, timeZone));
+  return (
+    <View role="timer" style={styles.clock}>
+      <Words look="label" tone="faint" style={styles.caption}>
+        {zoneLabel(t, timeZone)} · {dayLabel(t, today * DAY_MS, 'UTC')}
+      </Words>
+      <ClockReading
+        testID="clock"
+        timeZone={timeZone}
+        format={useSetting('format')}
+        size={fitFigures(8, width, 54)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clock: { alignItems: 'center', gap: 2, paddingTop: SPACE.xs },
+  caption: { textAlign: 'center' },
+});

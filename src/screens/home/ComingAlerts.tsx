@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { WINDOW_SIZE } from '../../core/alertPlan';
+import { SPACE, usePalette } from '../../theme';
+import { Row } from '../../ui/Row';
+import type { RowProps } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { Words } from '../../ui/AppText';
+import { pointLabel } from '../../i18n/pointLabel';
+import { useComingAlerts } from '../../hooks/useConfirmedAlerts';
+import { useMoment } from '../../hooks/useTimeFormatter';
+
+export function ComingAlerts({
+  summary,
+  onClose,
+}: {
+  summary: RowProps;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { hairline } = usePalette();
+  const coming = useComingAlerts();
+  const moment = useMoment();
+  return (
+    <Sheet testID="coming-alerts" title={t('coverage.listTitle')} onClose={onClose}>
+      <Row {...summary} />
+      <Words look="note" tone="faint">
+        {t('coverage.listBody', { size: WINDOW_SIZE })}
+      </Words>
+      <View>
+        {coming.map(({ fireAt, timeframeId, offsetSec, sound, outranked }) => (
+          <View
+            key={fireAt}
+            testID="coming-alert"
+            accessible
+            style={[styles.alert, { borderColor: hairline }]}
+          >
+            <Row
+              title={`${timeframeId} · ${pointLabel(t, offsetSec)} · ${t(`sound.${sound}`)}`}
+              lines={[
+                outranked.length > 0 &&
+                  t('coverage.outranked', { timeframes: outranked.join(', ') }),
+              ]}
+            >
+              <Words look="smallFigure" tone="soft" style={styles.time}>
+                {moment(fireAt)}
+              </Words>
+            </Row>
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  alert: { paddingVertical: SPACE.md, borderTopWidth: 1 },
+  time: { maxWidth: '45%', textAlign: 'right' },
+});

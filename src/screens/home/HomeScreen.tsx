@@ -1,0 +1,81 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AlertCoverage } from './AlertCoverage';
+import { useBellOn } from './Bell';
+import { BigClock } from './BigClock';
+import { CountdownGrid } from './CountdownGrid';
+import { HomeHeader } from './HomeHeader';
+import { KeepAwake } from '../../components/KeepAwake';
+import { LivePreview } from './LivePreview';
+import { PermissionBanner } from '../../components/PermissionBanner';
+import { SilencedBanner } from './SilencedBanner';
+import type { TabRoutes } from '../../navigation/tabList';
+import { TimeStopCard } from './TimeStopCard';
+import { useApp, useSetting, useStore } from '../../hooks/useApp';
+import { MAX_WIDTH } from '../../theme';
+import { Banner } from '../../ui/Banner';
+import { Blank } from '../../ui/EmptyView';
+import { Button } from '../../ui/Button';
+import { useContentWidth } from '../../ui/layout';
+import { Page } from '../../ui/Page';
+
+export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): ReactElement {
+  const { t } = useTranslation();
+  const { alerts, editSettings, preferences, timeStop } = useApp();
+  const width = useContentWidth(MAX_WIDTH.home);
+  const enabled = useStore(preferences.configs).filter((row) => row.enabled);
+  const soundBlocked = useStore(alerts.soundBlocked);
+  const silentNoteSeen = useSetting('silentNoteSeen');
+  const bellOn = useBellOn();
+  // A running Time Stop comes straight after the cards, where seven of them still leave it in view.
+  const timing = useStore(timeStop.timer).state === 'running';
+  const timeStopCard = <TimeStopCard onPress={() => navigation.navigate('timeStop')} />;
+
+  return (
+    <Page header={<HomeHeader />} maxWidth={MAX_WIDTH.home}>
+      <KeepAwake />
+      <PermissionBanner testID="permission-banner" title={t('permission.bannerTitle')} />
+      <SilencedBanner />
+      {soundBlocked && (bellOn || timing) && (
+        <Banner
+          testID="sound-banner"
+          glyph="muted"
+          title={t('home.soundBlocked')}
+          lines={[t('home.soundBlockedBody')]}
+          action={{ label: t('permission.ask'), onPress: () => alerts.preview('tick') }}
+        />
+      )}
+      <BigClock width={width} />
+      {enabled.length > 0 ? (
+        <CountdownGrid configs={enabled} width={width} />
+      ) : (
+        <Blank glyph="candles" title={t('home.emptyTitle')} lines={[t('home.emptyBody')]}>
+          <Button
+            primary
+            label={t('home.emptyAction')}
+            onPress={() => navigation.navigate('timeframes')}
+          />
+        </Blank>
+      )}
+      {timing && timeStopCard}
+      {enabled.length > 0 && <AlertCoverage />}
+      {!timing && timeStopCard}
+      <LivePreview />
+      {!silentNoteSeen && (
+        <Banner
+          testID="silent-note"
+          glyph="vibrate"
+          title={t('settings.silentTitle')}
+          lines={[t('settings.silentBody')]}
+          action={{
+            testID: 'silent-note-dismiss',
+            label: t('common.gotIt'),
+            onPress: () => editSettings({ silentNoteSeen: true }),
+          }}
+        />
+      )}
+    </Page>
+  );
+}

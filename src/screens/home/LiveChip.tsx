@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { twoDigits } from '../../core/format';
+import { liveChipState, liveMinutesLeft } from '../../core/liveStatus';
+import type { LiveChipState } from '../../core/liveStatus';
+import { useApp, useStore, useTick } from '../../hooks/useApp';
+import { choiceColors, RADIUS, SPACE, TYPE, usePalette } from '../../theme';
+import { Touch } from '../../ui/PressableBase';
+import { Words } from '../../ui/AppText';
+import type { Tone } from '../../ui/AppText';
+
+const DOT_TONES: Record<LiveChipState, Tone> = {
+  off: 'faint',
+  running: 'good',
+  expiring: 'accent',
+  expired: 'bad',
+  disabled: 'bad',
+};
+
+export function useLiveState(): LiveChipState {
+  const { live } = useApp();
+  const activity = useStore(live.activity);
+  const refused = useStore(live.refused);
+  return useTick((now) => liveChipState(activity, refused, now));
+}
+
+export function LiveChip(): ReactElement {
+  const { t } = useTranslation();
+  const { live } = useApp();
+  const palette = usePalette();
+  const state = useLiveState();
+  const { startedAt } = useStore(live.activity);
+  const minutes = useTick((now) => (state === 'expiring' ? liveMinutesLeft(startedAt, now) : 0));
+  const time = `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+
+  return (
+    <Touch
+      testID="live-chip"
+      accessibilityHint={state === 'running' ? t('live.stopHint') : undefined}
+      onPress={() => void live.press()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, choiceColors(palette)]}>
+        <View style={[styles.dot, { backgroundColor: palette[DOT_TONES[state]] }]} />
+        <View style={styles.phrases}>
+          {[`${t('live.name')} · `, t(`live.${state}`, { time })].map((phrase, place) => (
+            <Words
+              key={place}
+              tone="soft"
+              look="note"
+              maxFontSizeMultiplier={1.2}
+              style={styles.words}
+            >
+              {phrase}
+            </Words>
+          ))}
+        </View>
+      </View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexShrink: 1, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 6,
+    borderRadius: RADIUS.xl,
+    borderWidth: 1,
+  },
+  dot: { width: 6, height: 6, borderRadius: RADIUS.full },
+  phrases: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  words: { flexShrink: 1, fontSize: TYPE.label },
+});

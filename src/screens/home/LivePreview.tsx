@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { nextClose } from '../../core/candles';
+import { PERIOD_SEC } from '../../core/timeframes';
+import type { TimeframeId } from '../../core/timeframes';
+import { zoneLabel } from '../../i18n/dates';
+import { useApp, useTick, useTimeZone } from '../../hooks/useApp';
+import { SPACE, TYPE } from '../../theme';
+import { Card } from '../../ui/Card';
+import { Words } from '../../ui/AppText';
+import { ClockReading } from './BigClock';
+import { useLiveState } from './LiveChip';
+import { useTimeLeft } from '../../components/skins/parts';
+import { useMoment } from '../../hooks/useTimeFormatter';
+
+function ComingClose({ id }: { id: TimeframeId }): ReactElement {
+  const closeAt = useTick((now) => nextClose(now, PERIOD_SEC[id]));
+  return (
+    <View style={styles.line}>
+      <Words look="smallFigure" tone="soft">
+        {id} {useMoment()(closeAt)}
+      </Words>
+      <Words look="smallFigure">{useTimeLeft(PERIOD_SEC[id])}</Words>
+    </View>
+  );
+}
+
+/** Stands in for the lock screen where there is none, so that "running" always has something on show. */
+export function LivePreview(): ReactElement | null {
+  const { t } = useTranslation();
+  const { live } = useApp();
+  const timeZone = useTimeZone();
+  const state = useLiveState();
+  if (live.onLockScreen || (state !== 'running' && state !== 'expiring')) return null;
+
+  return (
+    <Card testID="live-preview">
+      <View style={styles.line}>
+        <View>
+          <Words look="label" tone="accent">
+            {zoneLabel(t, timeZone)}
+          </Words>
+          <ClockReading timeZone={timeZone} size={TYPE.heading} />
+        </View>
+        <View style={styles.closes}>
+          <ComingClose id="4H" />
+          <ComingClose id="1D" />
+        </View>
+      </View>
+      <Words look="note" tone="faint">
+        {t('live.preview')}
+      </Words>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
+  closes: { flexShrink: 1, gap: SPACE.xs },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TIME_STOP_SOUND } from '../../core/timeStop';
+import { useApp, useStore } from '../../hooks/useApp';
+import { Banner } from '../../ui/Banner';
+import { usePermissionHelp } from '../../components/PermissionBanner';
+
+/** Notifications are allowed, but the system's settings mute a sound that a pending alert has. */
+export function SilencedBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { alerts, timeStop } = useApp();
+  const { permission, action } = usePermissionHelp();
+  const inUse = useStore(alerts.coming).map((alert) => alert.sound);
+  if (useStore(timeStop.timer).state === 'running') inUse.push(TIME_STOP_SOUND);
+  const muted = useStore(alerts.silenced).filter((sound) => inUse.includes(sound));
+  if (permission !== 'granted' || muted.length === 0) return null;
+
+  const sounds = muted.map((sound) => t(`sound.${sound}`)).join(', ');
+  return (
+    <Banner
+      urgent
+      testID="silenced-banner"
+      glyph="muted"
+      title={t('permission.silencedTitle')}
+      lines={[t('permission.silencedBody', { sounds })]}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Face } from '../../components/skins/CountdownFace';
+import { PERIOD_SEC } from '../../core/timeframes';
+import { useApp } from '../../hooks/useApp';
+import { MAX_WIDTH, SPACE } from '../../theme';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { useContentWidth } from '../../ui/layout';
+import { Page } from '../../ui/Page';
+import { Row } from '../../ui/Row';
+import { Words } from '../../ui/AppText';
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { alerts, editSettings } = useApp();
+  const width = useContentWidth(MAX_WIDTH.page);
+  const [card, setCard] = useState<'candles' | 'alerts'>('candles');
+  const first = card === 'candles';
+
+  // Home does not wait for the answer: a browser's prompt can be left open for good.
+  function finish(): void {
+    void alerts.askPermission();
+    editSettings({ onboarded: true });
+  }
+
+  return (
+    <Page standalone>
+      <Words look="mark">{t('app.name')}</Words>
+      <View style={styles.card}>
+        {first ? (
+          <View>
+            <Face skin="minimal" periodSec={PERIOD_SEC['1m']} width={width} maxSize={88} />
+          </View>
+        ) : (
+          <Card>
+            <Row glyph="bellRing" title={t('alert.closesIn', { timeframe: '4H', seconds: 10 })} />
+            <Row glyph="bellRing" title={t('alert.closed', { timeframe: '1D' })} />
+          </Card>
+        )}
+        <Words look="label" tone="accent">
+          {t('onboarding.step', { step: first ? 1 : 2, steps: 2 })}
+        </Words>
+        <Words look="heading" role="heading">
+          {t(`onboarding.${card}Title`)}
+        </Words>
+        <Words tone="soft">{t(`onboarding.${card}Body`)}</Words>
+      </View>
+      <Button
+        primary
+        testID="onboarding-next"
+        label={t(first ? 'onboarding.next' : 'onboarding.finish')}
+        onPress={first ? () => setCard('alerts') : finish}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg, paddingVertical: SPACE.lg },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApp, useStore } from '../../hooks/useApp';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { RestoreButton } from '../../components/RestoreButton';
+import { useMoment } from '../../hooks/useTimeFormatter';
+
+export function PlanCard(): ReactElement {
+  const { t } = useTranslation();
+  const { plan, upgrade } = useApp();
+  const { product, expiresAt } = useStore(plan.record);
+  const moment = useMoment();
+  const lifetime = product === 'lifetime';
+  const timed = expiresAt
+    ? t('settings.planMonthly', { time: moment(expiresAt) })
+    : t('settings.planFree');
+  return (
+    <Card>
+      <Row title={t('settings.plan')} lines={[lifetime ? t('settings.planLifetime') : timed]}>
+        {!lifetime && (
+          <Button primary testID="see-pro" label={t('settings.seePro')} onPress={upgrade.open} />
+        )}
+      </Row>
+      <RestoreButton testID="restore" />
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AlertPointPicker } from '../../components/AlertPointPicker';
+import { usePermissionHelp } from '../../components/PermissionBanner';
+import { PlanCard } from './EntitlementCard';
+import { CLOCK_FORMATS } from '../../core/settings';
+import { ZONES } from '../../core/zones';
+import { useApp, useIsLocked, useStore } from '../../hooks/useApp';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Chip, ChipGrid } from '../../ui/Chips';
+import { Page } from '../../ui/Page';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { alerts, editSettings, preferences } = useApp();
+  const isLocked = useIsLocked();
+  const settings = useStore(preferences.settings);
+  const main = useStore(preferences.configs).find((row) => row.id === settings.mainTimeframe);
+  const { permission, action, hint } = usePermissionHelp();
+
+  return (
+    <Page title={t('tab.settings')} subtitle={t('settings.subtitle')}>
+      <Card>
+        <Section exclusive label={t('settings.zone')} note={t('settings.zoneBody')}>
+          <ChipGrid columns={3}>
+            {ZONES.map((zone) => (
+              <Chip
+                key={zone}
+                testID={`zone-${zone}`}
+                label={t(`zone.${zone}`)}
+                selected={zone === settings.zone}
+                onPress={() => editSettings({ zone })}
+              />
+            ))}
+          </ChipGrid>
+        </Section>
+        <Section exclusive label={t('settings.format')}>
+          <ChipGrid columns={CLOCK_FORMATS.length}>
+            {CLOCK_FORMATS.map((format) => (
+              <Chip
+                key={format}
+                testID={`format-${format}`}
+                label={t(`settings.format${format}`)}
+                selected={format === settings.format}
+                locked={isLocked({ kind: 'settings', patch: { format } })}
+                onPress={() => editSettings({ format })}
+              />
+            ))}
+          </ChipGrid>
+        </Section>
+      </Card>
+      <Card>
+        {main && (
+          <AlertPointPicker
+            label={t('settings.mainPoint')}
+            note={t('settings.mainPointBody', { timeframe: main.id })}
+            config={main}
+            handle="main-offset"
+          />
+        )}
+        <Row
+          glyph="bell"
+          title={t('permission.title')}
+          lines={[!!permission && t(`permission.${permission}`), hint]}
+        />
+        {action && <Button {...action} />}
+        <Button
+          testID="test-alert"
+          label={t('settings.testAlert')}
+          disabled={permission !== 'granted'}
+          onPress={alerts.sendTest}
+        />
+        <Row glyph="vibrate" title={t('settings.silentTitle')} lines={[t('settings.silentBody')]} />
+      </Card>
+      <PlanCard />
+      <Card>
+        <Row
+          title={t('settings.language')}
+          lines={[`${t('settings.languageName')} · ${t('settings.languageBody')}`]}
+        />
+        <Row title={t('settings.disclaimerTitle')} lines={[t('settings.disclaimer')]} />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DurationParts } from '../../core/format';
+import { durationFault, MAX_DURATION_SEC } from '../../core/timeStop';
+import { SPACE } from '../../theme';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Section } from '../../ui/Section';
+import { Words } from '../../ui/AppText';
+import { Wheel } from './Wheel';
+
+const WHEELS = [
+  { unit: 'hours', max: MAX_DURATION_SEC / 3600 },
+  { unit: 'minutes', max: 59 },
+  { unit: 'seconds', max: 59 },
+] as const;
+
+export function CustomLength({ onStart }: { onStart(durationSec: number): void }): ReactElement {
+  const { t } = useTranslation();
+  const [parts, setParts] = useState<DurationParts>({ hours: 0, minutes: 15, seconds: 0 });
+  const durationSec = parts.hours * 3600 + parts.minutes * 60 + parts.seconds;
+  const fault = durationFault(durationSec);
+
+  return (
+    <Card>
+      <Section label={t('timeStop.custom')}>
+        <View style={styles.wheels}>
+          {WHEELS.map(({ unit, max }) => (
+            <Wheel
+              key={unit}
+              testID={`wheel-${unit}`}
+              label={t(`timeStop.${unit}`)}
+              value={parts[unit]}
+              max={max}
+              onChange={(value) => setParts((before) => ({ ...before, [unit]: value }))}
+            />
+          ))}
+        </View>
+      </Section>
+      {fault && (
+        <Words role="alert" look="small" tone="bad">
+          {t(`timeStop.${fault}`)}
+        </Words>
+      )}
+      <Button
+        primary
+        testID="time-stop-start"
+        label={t('timeStop.start')}
+        disabled={!!fault}
+        onPress={() => onStart(durationSec)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheels: { flexDirection: 'row', gap: SPACE.sm },
+});

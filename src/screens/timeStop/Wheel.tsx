@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { twoDigits } from '../../core/format';
+import { RADIUS, SPACE, TOUCH_MIN, TYPE, usePalette } from '../../theme';
+import { Figures } from '../../ui/MonoText';
+import { keyProps } from '../../ui/keys';
+import { Touch } from '../../ui/PressableBase';
+import { Words } from '../../ui/AppText';
+import { createWheelInput } from './wheelInput';
+
+const DRAG_STARTS_AT = 6;
+const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface Props {
+  label: string;
+  value: number;
+  max: number;
+  onChange(value: number): void;
+  testID: string;
+}
+
+/** Turns by a drag, a tap on a neighbour, the arrow keys, typed digits or a screen reader. */
+export function Wheel({ label, value, max, onChange, testID }: Props): ReactElement {
+  const palette = usePalette();
+  const [input] = useState(() => createWheelInput(max));
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-DRAG_STARTS_AT, DRAG_STARTS_AT])
+    .onBegin(() => input.beginDrag(value))
+    .onUpdate(({ translationY }) => onChange(input.dragTo(translationY)));
+
+  function onKey(key: string): boolean {
+    const next = input.key(key, value);
+    if (next !== undefined) onChange(next);
+    return next !== undefined;
+  }
+
+  const neighbour = (step: 1 | -1): ReactElement => (
+    <Touch
+      tabIndex={-1}
+      aria-label={`${twoDigits(input.step(value, step))} ${label}`}
+      // A browser also sends a click when a drag ends.
+      onPress={() => input.dragged() || onChange(input.step(value, step))}
+      style={styles.slot}
+    >
+      <Figures size={TYPE.lead} color={palette.faint}>
+        {twoDigits(input.step(value, step))}
+      </Figures>
+    </Touch>
+  );
+
+  return (
+    <View style={styles.wheel}>
+      <GestureDetector gesture={pan}>
+        <View collapsable={false}>
+          {neighbour(-1)}
+          <View
+            testID={testID}
+            accessible
+            tabIndex={0}
+            accessibilityRole="adjustable"
+            aria-label={label}
+            aria-valuemin={0}
+            aria-valuemax={max}
+            aria-valuenow={value}
+            aria-valuetext={`${value}`}
+            accessibilityActions={READER_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              onChange(input.step(value, nativeEvent.actionName === 'increment' ? 1 : -1))
+            }
+            onBlur={input.forgetTyping}
+            {...keyProps(onKey)}
+            style={[
+              styles.slot,
+              styles.current,
+              { backgroundColor: palette.tint, borderColor: palette.accent },
+            ]}
+          >
+            <Figures size={TYPE.heading} color={palette.text}>
+              {twoDigits(value)}
+            </Figures>
+          </View>
+          {neighbour(1)}
+        </View>
+      </GestureDetector>
+      <Words look="note" tone="faint" style={styles.unit}>
+        {label}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: { flex: 1, gap: SPACE.xs },
+  slot: { minHeight: TOUCH_MIN, alignItems: 'center', justifyContent: 'center' },
+  current: { borderRadius: RADIUS.md, borderWidth: 1 },
+  unit: { textAlign: 'center' },
+});

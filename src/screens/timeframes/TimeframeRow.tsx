@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Edit, TimeframePatch } from '../../core/tier';
+import { SOUNDS } from '../../core/timeframes';
+import type { TimeframeConfig } from '../../core/timeframes';
+import { Glyph } from '../../icons';
+import { useApp, useIsLocked } from '../../hooks/useApp';
+import { SPACE, usePalette } from '../../theme';
+import { Card } from '../../ui/Card';
+import { Chip, ChipGrid } from '../../ui/Chips';
+import { Section } from '../../ui/Section';
+import { Toggle } from '../../ui/Toggle';
+import { Touch } from '../../ui/PressableBase';
+import { Words } from '../../ui/AppText';
+import { AlertPointPicker } from '../../components/AlertPointPicker';
+import { pointLabel } from '../../i18n/pointLabel';
+
+interface Props {
+  config: TimeframeConfig;
+  open: boolean;
+  onPress(): void;
+}
+
+export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { alerts, edit } = useApp();
+  const isLocked = useIsLocked();
+  const { faint } = usePalette();
+  const { id } = config;
+  const change = (patch: TimeframePatch): Edit => ({ kind: 'timeframe', id, patch });
+  const summary = `${pointLabel(t, config.offsetSec)} · ${t(`sound.${config.sound}`)}`;
+  const name = t('timeframes.enable', { timeframe: id });
+  const locked = isLocked(change({ enabled: !config.enabled }));
+
+  return (
+    <Card flush>
+      <View style={styles.head}>
+        <Touch testID={`row-${id}`} aria-expanded={open} onPress={onPress} style={styles.opener}>
+          <Words look="figure" style={styles.id}>
+            {id}
+          </Words>
+          <Words look="small" tone="faint" style={styles.summary}>
+            {summary}
+          </Words>
+          <Glyph name={open ? 'down' : 'right'} color={faint} size={14} />
+        </Touch>
+        {locked && <Glyph name="lock" color={faint} size={14} />}
+        <Toggle
+          testID={`enable-${id}`}
+          label={locked ? t('common.locked', { name }) : name}
+          on={config.enabled}
+          onChange={(enabled) => edit(change({ enabled }))}
+        />
+      </View>
+      {open && (
+        <View style={styles.pickers}>
+          <AlertPointPicker
+            label={t('timeframes.alertPoint')}
+            config={config}
+            handle={`offset-${id}`}
+          />
+          <Section exclusive label={t('timeframes.sound')}>
+            <ChipGrid columns={SOUNDS.length}>
+              {SOUNDS.map((sound) => (
+                <Chip
+                  key={sound}
+                  testID={`sound-${id}-${sound}`}
+                  label={t(`sound.${sound}`)}
+                  selected={sound === config.sound}
+                  locked={isLocked(change({ sound }))}
+                  onPress={() => {
+                    alerts.preview(sound);
+                    edit(change({ sound }));
+                  }}
+                />
+              ))}
+            </ChipGrid>
+          </Section>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingRight: SPACE.lg },
+  opener: {
+    flex: 1,
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.lg,
+  },
+  id: { minWidth: 40 },
+  summary: { flexShrink: 1 },
+  pickers: { gap: SPACE.md, padding: SPACE.lg, paddingTop: 0 },
+});

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TimeframeRow } from './TimeframeRow';
+import type { TimeframeId } from '../../core/timeframes';
+import { useApp, useSetting, useStore } from '../../hooks/useApp';
+import { Card } from '../../ui/Card';
+import { Page } from '../../ui/Page';
+import { ToggleRow } from '../../ui/ToggleRow';
+
+export function TimeframesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { editSettings, preferences } = useApp();
+  const configs = useStore(preferences.configs);
+  const [openId, setOpenId] = useState<TimeframeId | null>(null);
+  return (
+    <Page title={t('tab.timeframes')} subtitle={t('timeframes.subtitle')}>
+      <Card>
+        <ToggleRow
+          testID="short-mode"
+          label={t('timeframes.shortMode')}
+          note={t('timeframes.shortModeBody')}
+          on={useSetting('shortMode')}
+          onChange={(shortMode) => editSettings({ shortMode })}
+        />
+      </Card>
+      {configs.map((config) => (
+        <TimeframeRow
+          key={config.id}
+          config={config}
+          open={config.id === openId}
+          onPress={() => setOpenId(config.id === openId ? null : config.id)}
+        />
+      ))}
+    </Page>
+  );
+}

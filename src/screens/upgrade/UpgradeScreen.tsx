@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { RestoreButton } from '../../components/RestoreButton';
+import { Toast } from '../../components/Toast';
+import type { Edit } from '../../core/tier';
+import { useApp, useStore } from '../../hooks/useApp';
+import { usePalette } from '../../theme';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { Words } from '../../ui/AppText';
+
+const BENEFITS = ['timeframes', 'sounds', 'looks'] as const;
+
+/** A sheet over the screen that it was opened from, so closing it is the way back. */
+export function UpgradeScreen({ lockedEdit }: { lockedEdit?: Edit }): ReactElement {
+  const { t } = useTranslation();
+  const { upgrade } = useApp();
+  const { accent } = usePalette();
+  const products = useStore(upgrade.products);
+  const waiting = useStore(upgrade.waiting);
+  const wanted = lockedEdit?.kind === 'timeframe' && lockedEdit.patch.enabled && lockedEdit.id;
+
+  return (
+    <Sheet testID="upgrade-screen" title={t('upgrade.title')} onClose={upgrade.close}>
+      {BENEFITS.map((benefit) => (
+        <Row key={benefit} glyph="check" title={t(`upgrade.${benefit}`)} />
+      ))}
+      <Toast />
+      {waiting && (
+        <ActivityIndicator
+          testID="store-spinner"
+          color={accent}
+          aria-label={t('upgrade.waiting')}
+        />
+      )}
+      {products.map(({ id, price }) => (
+        <Button
+          primary
+          key={id}
+          testID={`buy-${id}`}
+          label={t(`upgrade.${id}`, { price })}
+          disabled={waiting}
+          onPress={() => upgrade.buy(id)}
+        />
+      ))}
+      {products.length === 0 && !waiting && (
+        <Button label={t('common.retry')} onPress={upgrade.loadProducts} />
+      )}
+      {wanted && (
+        <Button
+          testID="switch-instead"
+          label={t('upgrade.switchInstead', { timeframe: wanted })}
+          onPress={() => upgrade.switchInstead(wanted)}
+        />
+      )}
+      <RestoreButton testID="upgrade-restore" />
+      {upgrade.isDemo && (
+        <Words look="note" tone="faint">
+          {t('upgrade.demo')}
+        </Words>
+      )}
+    </Sheet>
+  );
+}

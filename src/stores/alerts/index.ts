@@ -1,0 +1,126 @@
+import { alertAt } from '../../core/alertPlan';
+import type { PlannedAlert } from '../../core/alertPlan';
+import { byFireAt, isCandleAlertId, TEST_ALERT_ID } from '../../core/alertRequest';
+import { wholeSecond } from '../../core/candles';
+import { DEFAULT_SOUND } from '../../core/timeframes';
+import type { SoundName } from '../../core/timeframes';
+import type { TimeStop } from '../../core/timeStop';
+import { t } from '../../i18n';
+import type { Services } from '../../services/Services';
+import { candleLane, timeStopLane } from './lanes';
+import { createAlertSync } from './sync';
+import type { AlertSync } from './sync';
+import type { DeviceWatch } from '../deviceWatch';
+import { createInAppRinger } from './shortMode';
+import type { InAppRinger } from './shortMode';
+import type { Notices } from '../toasts';
+import type { Preferences } from '../preferences';
+import { createRingGate } from './ringGate';
+import { createStore, derive } from '../store';
+import type { Readable } from '../store';
+
+/** Time enough to lock the phone and see the alert arrive there. */
+const TEST_DELAY_SEC = 5;
+
+export interface Alerts {
+  sync: AlertSync;
+  ringer: InAppRinger;
+  needsOpenPage: boolean;
+  /** The candle alerts that Home may promise: pending in the system, with no gap. */
+  coming: Readable<PlannedAlert[]>;
+  soundBlocked: Readable<boolean>;
+  silenced: Readable<SoundName[]>;
+  readSilenced(): Promise<void>;
+  /** Starts following the stores and the system. Nothing is scheduled before this. */
+  connect(beforeRing: () => void): void;
+  askPermission(): Promise<void>;
+  sendTest(): Promise<void>;
+  preview(sound: SoundName): void;
+  /** Android drops new notifications once a few dozen have piled up. */
+  clearDelivered(keepNewest: number): Promise<void>;
+}
+
+export function createAlerts(
+  services: Services,
+  preferences: Preferences,
+  timeStop: Readable<TimeStop>,
+  { language, clockJumps, checkClock }: DeviceWatch,
+  notices: Notices,
+): Alerts {
+  const { clock, scheduler, speaker } = services;
+  const { configs, settings } = preferences;
+  const lanes = [timeStopLane(timeStop, clock), candleLane(preferences)];
+  const sync = createAlertSync(services, lanes, checkClock);
+  const gate = createRingGate(clock);
+  const soundBlocked = createStore(false);
+  const silenced = createStore<SoundName[]>([]);
+
+  // Only what shapes the window, so that a change of colour or zone withdraws no promise.
+  const windowShape = derive([configs, settings, language], () => {
+    const rows = configs.get().filter((row) => row.enabled);
+    const { alertsOn, shortMode } = settings.get();
+    const points = rows.map(({ id, offsetSec, sound }) => [id, offsetSec, sound]);
+    return [alertsOn, shortMode, language.get(), points].join();
+  });
+
+  function clearDelivered(keepNewest: number): Promise<void> {
+    return scheduler
+      .dismissDelivered((delivered) =>
+        delivered
+          .filter((alert) => isCandleAlertId(alert.notificationId))
+          .sort(byFireAt)
+          .reverse()
+          .slice(keepNewest),
+      )
+      .catch(notices.faultOf('dismiss'));
+  }
+
+  async function sendTest(): Promise<void> {
+    const main = configs.get().find((row) => row.id === settings.get().mainTimeframe);
+    const result = await scheduler.schedule({
+      notificationId: TEST_ALERT_ID,
+      fireAt: wholeSecond(clock.now()) + TEST_DELAY_SEC * 1000,
+      title: t('alert.testTitle'),
+      body: t('alert.testBody'),
+      sound: main?.sound ?? DEFAULT_SOUND,
+    });
+    if (result === 'denied') throw new Error(t('coverage.offByPermission'));
+    notices.say(t('settings.testAlertSet', { seconds: TEST_DELAY_SEC }));
+  }
+
+  return {
+    sync,
+    ringer: createInAppRinger(services, preferences, sync.permission, gate),
+    needsOpenPage: scheduler.needsOpenPage,
+    coming: derive([sync.report], () =>
+      sync.report
+        .get()
+        .assured.filter((request) => isCandleAlertId(request.notificationId))
+        .flatMap((request) => alertAt(configs.get(), request.fireAt) ?? []),
+    ),
+    soundBlocked,
+    silenced,
+    readSilenced: () => scheduler.silencedSounds().then(silenced.set, notices.faultOf('silenced')),
+    connect(beforeRing) {
+      speaker.attach({ onBlockedChange: soundBlocked.set, onError: notices.faultOf('sound') });
+      scheduler.attach({
+        shouldRing(alert) {
+          beforeRing();
+          return gate(alert);
+        },
+        onChange() {
+          void sync.run();
+          void clearDelivered(1);
+        },
+      });
+      windowShape.subscribe(sync.replan);
+      clockJumps.subscribe(sync.resubmit);
+      timeStop.subscribe(sync.run);
+    },
+    askPermission: () =>
+      scheduler.requestPermission().then(sync.run, notices.faultOf('permission')),
+    sendTest: () => sendTest().catch(notices.faultOf('testAlert')),
+    preview: (sound) => void speaker.preview(sound),
+    clearDelivered,
+  };
+}

@@ -1,0 +1,57 @@
+import type { AlertLane } from '../../core/alertDiff';
+import { planAlerts, WINDOW_SIZE } from '../../core/alertPlan';
+import type { PlannedAlert } from '../../core/alertPlan';
+import { candleAlertId, isCandleAlertId, TIME_STOP_ALERT_ID } from '../../core/alertRequest';
+import type { Timers } from '../../core/everySecond';
+import type { TimeframeId } from '../../core/timeframes';
+import { TIME_STOP_SOUND } from '../../core/timeStop';
+import type { TimeStop } from '../../core/timeStop';
+import { t } from '../../i18n';
+import type { Preferences } from '../preferences';
+import type { Readable } from '../store';
+
+// A title has no local time in it, so no change of zone can make a pending one wrong.
+function titleOf({ timeframeId: timeframe, offsetSec: seconds }: PlannedAlert): string {
+  return t(seconds === 0 ? 'alert.closed' : 'alert.closesIn', { timeframe, seconds });
+}
+
+export function candleLane({ configs, settings }: Preferences): AlertLane {
+  return {
+    capacity: WINDOW_SIZE,
+    owns: isCandleAlertId,
+    wanted(afterMs, limit) {
+      const titles: Partial<Record<TimeframeId, string>> = {};
+      return planAlerts(configs.get(), settings.get(), afterMs)
+        .slice(0, limit)
+        .map((alert, index) => ({
+          notificationId: candleAlertId(alert.fireAt),
+          fireAt: alert.fireAt,
+          title: (titles[alert.timeframeId] ??= titleOf(alert)),
+          body: index === limit - 1 ? t('alert.last') : undefined,
+          sound: alert.sound,
+        }));
+    },
+  };
+}
+
+export function timeStopLane(timer: Readable<TimeStop>, clock: Timers): AlertLane {
+  return {
+    capacity: 1,
+    owns: (id) => id === TIME_STOP_ALERT_ID,
+    wanted(afterMs) {
+      const { state, deadline } = timer.get();
+      // A finished timer's alert may still be on its way, but is never set again for the future.
+      const live = state === 'running' || (state === 'done' && deadline <= clock.now());
+      if (!live || deadline <= afterMs) return [];
+      return [
+        {
+          notificationId: TIME_STOP_ALERT_ID,
+          fireAt: deadline,
+          title: t('alert.timeStopTitle'),
+          body: t('alert.timeStopBody'),
+          sound: TIME_STOP_SOUND,
+        },
+      ];
+    },
+  };
+}

@@ -1,0 +1,117 @@
+import * as v from 'valibot';
+
+import { PRODUCT_IDS } from '../../core/entitlement';
+import type { Entitlement } from '../../core/entitlement';
+import { LIVE_STATES, NO_LIVE_ACTIVITY } from '../../core/liveStatus';
+import type { LiveActivity } from '../../core/liveStatus';
+import {
+  ACCENT_COLORS,
+  CLOCK_FORMATS,
+  DEFAULT_SETTINGS,
+  SKINS,
+  TIMER_COLORS,
+} from '../../core/settings';
+import type { Settings } from '../../core/settings';
+import { defaultConfig, OFFSETS_SEC, SOUNDS, TIMEFRAME_IDS } from '../../core/timeframes';
+import type { TimeframeConfig, TimeframeId } from '../../core/timeframes';
+import {
+  MAX_DURATION_SEC,
+  MIN_DURATION_SEC,
+  NO_TIME_STOP,
+  TIME_STOP_STATES,
+} from '../../core/timeStop';
+import type { TimeStop } from '../../core/timeStop';
+import { ZONES } from '../../core/zones';
+
+type Schema<T> = v.GenericSchema<unknown, T>;
+
+export interface PlanRecord extends Entitlement {
+  /** The monthly plan has lapsed and the user has not yet dismissed the notice. */
+  lapseUnseen: boolean;
+}
+
+/** A record in which each damaged field falls back to its default and the others are kept. */
+function lenient<T extends object>(
+  defaults: T,
+  fields: { [K in keyof T]: Schema<T[K]> },
+): Schema<T> {
+  const keys = Object.keys(fields) as (keyof T & string)[];
+  const entries = keys.map((key) => [key, v.fallback(fields[key], defaults[key])]);
+  return v.fallback(v.object(Object.fromEntries(entries)), defaults) as unknown as Schema<T>;
+}
+
+const LAST_PRINTABLE_MS = Date.UTC(9999, 0);
+const EpochMs = v.pipe(v.number(), v.minValue(0), v.maxValue(LAST_PRINTABLE_MS));
+const OptionalId = v.nullable(v.string());
+
+export const SettingsSchema = lenient<Settings>(DEFAULT_SETTINGS, {
+  zone: v.picklist(ZONES),
+  format: v.picklist(CLOCK_FORMATS),
+  alertsOn: v.boolean(),
+  shortMode: v.boolean(),
+  mainTimeframe: v.picklist(TIMEFRAME_IDS),
+  darkBg: v.boolean(),
+  timerColor: v.picklist(TIMER_COLORS),
+  accentColor: v.picklist(ACCENT_COLORS),
+  skin: v.picklist(SKINS),
+  onboarded: v.boolean(),
+  silentNoteSeen: v.boolean(),
+});
+
+function readRow(id: TimeframeId, rows: unknown[]): TimeframeConfig {
+  const defaults = defaultConfig(id);
+  const row = rows.find((candidate) => v.is(v.object({ id: v.literal(id) }), candidate));
+  const schema = lenient(defaults, {
+    id: v.literal(id),
+    periodSec: v.literal(defaults.periodSec),
+    enabled: v.boolean(),
+    offsetSec: v.picklist(OFFSETS_SEC),
+    sound: v.picklist(SOUNDS),
+    updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  });
+  return v.parse(schema, row);
+}
+
+export const TimeframesSchema: Schema<TimeframeConfig[]> = v.pipe(
+  v.fallback(v.array(v.unknown()), []),
+  v.transform((rows) => TIMEFRAME_IDS.map((id) => readRow(id, rows))),
+);
+
+export const TimeStopSchema: Schema<TimeStop> = v.pipe(
+  lenient(NO_TIME_STOP, {
+    id: v.string(),
+    durationSec: v.pipe(
+      v.number(),
+      v.integer(),
+      v.minValue(MIN_DURATION_SEC),
+      v.maxValue(MAX_DURATION_SEC),
+    ),
+    startedAt: EpochMs,
+    deadline: EpochMs,
+    state: v.picklist(TIME_STOP_STATES),
+    notificationId: OptionalId,
+  }),
+  // A lost deadline would read as long past and call a false exit; the start and length give it.
+  v.transform((timer) => {
+    if (timer.deadline > 0) return timer;
+    if (timer.startedAt === 0) return NO_TIME_STOP;
+    return { ...timer, deadline: timer.startedAt + timer.durationSec * 1000 };
+  }),
+);
+
+export const PlanSchema = lenient<PlanRecord>(
+  { tier: 'free', product: null, expiresAt: null, lastCheckedAt: 0, lapseUnseen: false },
+  {
+    tier: v.picklist(['free', 'pro']),
+    product: v.nullable(v.picklist(PRODUCT_IDS)),
+    expiresAt: v.nullable(EpochMs),
+    lastCheckedAt: EpochMs,
+    lapseUnseen: v.boolean(),
+  },
+);
+
+export const LiveActivitySchema = lenient<LiveActivity>(NO_LIVE_ACTIVITY, {
+  activityId: OptionalId,
+  startedAt: EpochMs,
+  state: v.picklist(LIVE_STATES),
+});

@@ -32,12 +32,12 @@ const app = startApp({
   storage: systemStorage,
 });
 
-refillInBackground(app.refill).catch(app.notices.faultOf('refill'));
+refillInBackground(app.refill).catch(app.toasts.errorHandler('refill'));
 
 export function App(): ReactElement | null {
   const [fontLoaded, fontError] = useFonts({ [MONO_FONT]: JetBrainsMono_700Bold });
   useEffect(() => {
-    if (fontError) app.notices.fault('font', fontError);
+    if (fontError) app.toasts.showError('font', fontError);
   }, [fontError]);
   return fontLoaded || fontError ? <Root app={app} /> : null;
 }

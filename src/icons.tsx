@@ -19,7 +19,7 @@ import Cross from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 
-const GLYPHS = {
+const ICONS = {
   bell: Bell,
   bellOff: BellOff,
   bellRing: BellRing,
@@ -39,15 +39,15 @@ const GLYPHS = {
   warning: Warning,
 };
 
-export type GlyphName = keyof typeof GLYPHS;
+export type IconName = keyof typeof ICONS;
 
 interface Props {
-  name: GlyphName;
+  name: IconName;
   color: string;
   size?: number;
 }
 
-export const Glyph = memo(function Glyph({ name, color, size = 19 }: Props): ReactElement {
-  const Drawing = GLYPHS[name];
+export const AppIcon = memo(function AppIcon({ name, color, size = 19 }: Props): ReactElement {
+  const Drawing = ICONS[name];
   return <Drawing color={color} size={size} strokeWidth={1.75} style={{ flexShrink: 0 }} />;
 });

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useContext } from 'react';
 import type { ReactElement } from 'react';
 
-import { OnShowContext, useApp, useStore } from '../hooks/useApp';
+import { ScreenFocusContext, useApp, useStore } from '../hooks/useApp';
 
 function WakeLock(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -12,5 +12,5 @@ function WakeLock(): null {
 /** Keeps the display on while its screen is on show. A browser drops the lock with a hidden tab. */
 export function KeepAwake(): ReactElement | null {
   const foreground = useStore(useApp().foreground);
-  return useContext(OnShowContext) && foreground ? <WakeLock /> : null;
+  return useContext(ScreenFocusContext) && foreground ? <WakeLock /> : null;
 }

@@ -39,5 +39,5 @@ export function PermissionBanner(props: Props): ReactElement | null {
   const { permission, action, hint } = usePermissionHelp();
   if (permission === null || permission === 'granted') return null;
   const body = t(permission === 'denied' ? 'permission.deniedBody' : 'permission.askBody');
-  return <Banner {...props} urgent glyph="bellOff" lines={[body, hint]} action={action} />;
+  return <Banner {...props} urgent icon="bellOff" lines={[body, hint]} action={action} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Figures } from '../ui/MonoText';
+import { MonoText } from '../ui/MonoText';
 import { useTickingText } from '../hooks/useTicking';
 
 interface Props {
@@ -10,11 +10,11 @@ interface Props {
   testID?: string;
 }
 
-export function TickingFigures({ read, ...figures }: Props): ReactElement {
+export function TickingText({ read, ...figures }: Props): ReactElement {
   const [text, ref] = useTickingText(read);
   return (
-    <Figures ref={ref} {...figures}>
+    <MonoText ref={ref} {...figures}>
       {text}
-    </Figures>
+    </MonoText>
   );
 }

@@ -9,19 +9,19 @@ import { Row } from '../ui/Row';
 
 export function Toast(): ReactElement | null {
   const palette = usePalette();
-  const notice = useStore(useApp().notices.current);
+  const toast = useStore(useApp().toasts.current);
   // Phones do not read out a new alert role, as browsers do.
   useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
-  }, [notice]);
-  if (!notice) return null;
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
+  if (!toast) return null;
 
-  const { tone, text, cause } = notice;
+  const { tone, text, cause } = toast;
   return (
     <Card testID="toast" role="alert" style={[styles.toast, { borderColor: palette[tone] }]}>
       <Row
-        glyph={tone === 'good' ? 'info' : 'warning'}
-        glyphTone={tone}
+        icon={tone === 'good' ? 'info' : 'warning'}
+        iconTone={tone}
         title={text}
         lines={[cause]}
       />

@@ -18,17 +18,17 @@ export interface LaneDiff {
   /** Nearest first, and only as many as there is room for before anything is cancelled. */
   write: AlertRequest[];
   /** The unbroken run of coming alerts that the system is known to hold. */
-  assured: AlertRequest[];
+  confirmed: AlertRequest[];
   /** When the first alert of the lane leaves the system's list, which frees a place. */
   firstFireAt: number;
 }
 
-function ringsAlike(a: AlertRequest, b: AlertRequest): boolean {
+function sameTrigger(a: AlertRequest, b: AlertRequest): boolean {
   return a.fireAt === b.fireAt && a.title === b.title && a.sound === b.sound;
 }
 
 /** Alerts whose time has come, that are still wanted and that the system may yet deliver. */
-function inDelivery(lane: AlertLane, held: AlertRequest[], nowMs: number): AlertRequest[] {
+function findInDelivery(lane: AlertLane, held: AlertRequest[], nowMs: number): AlertRequest[] {
   return held
     .filter(({ fireAt }) => fireAt <= nowMs && nowMs - fireAt <= DELIVERY_GRACE_MS)
     .filter(({ fireAt }) => lane.wanted(fireAt - 1, 1)[0]?.fireAt === fireAt);
@@ -49,30 +49,32 @@ export function diffLane(
 ): LaneDiff {
   const held = pending.filter((request) => lane.owns(request.notificationId)).sort(byFireAt);
   const heldById = new Map(held.map((request) => [request.notificationId, request]));
-  const spared = inDelivery(lane, held, nowMs);
-  const wanted = lane.wanted(nowMs, lane.capacity - spared.length);
-  const kept = [...spared, ...wanted];
+  const inDelivery = findInDelivery(lane, held, nowMs);
+  const wanted = lane.wanted(nowMs, lane.capacity - inDelivery.length);
+  const kept = [...inDelivery, ...wanted];
   const keptIds = new Set(kept.map((request) => request.notificationId));
 
   const write: AlertRequest[] = [];
-  const assured: AlertRequest[] = [];
+  const confirmed: AlertRequest[] = [];
   let room = lane.capacity - held.length;
   let unbroken = true;
   for (const request of wanted) {
-    const twin = heldById.get(request.notificationId);
-    const willRing = !!twin && ringsAlike(twin, request) && submitted.has(request.notificationId);
-    const frozen = twin?.fireAt === request.fireAt && request.fireAt - nowMs <= REWRITE_CUTOFF_MS;
+    const existing = heldById.get(request.notificationId);
+    const willRing =
+      !!existing && sameTrigger(existing, request) && submitted.has(request.notificationId);
+    const frozen =
+      existing?.fireAt === request.fireAt && request.fireAt - nowMs <= REWRITE_CUTOFF_MS;
 
-    if (willRing && unbroken) assured.push(request);
+    if (willRing && unbroken) confirmed.push(request);
     if (frozen) continue;
     if (!willRing) unbroken = false;
-    if (twin ? !willRing || twin.body !== request.body : room-- > 0) write.push(request);
+    if (existing ? !willRing || existing.body !== request.body : room-- > 0) write.push(request);
   }
 
   return {
     cancel: held.filter((request) => !keptIds.has(request.notificationId)),
     write,
-    assured,
+    confirmed,
     firstFireAt: kept[0]?.fireAt ?? Infinity,
   };
 }

@@ -33,8 +33,11 @@ export function ringsInApp(id: TimeframeId, { shortMode }: AlertSwitches): boole
 }
 
 /** The one alert of an instant: that of the largest enabled timeframe due then, if any is. */
-export function alertAt(configs: readonly TimeframeConfig[], fireAt: number): PlannedAlert | null {
-  const [winner, ...losers] = configs
+export function alertAt(
+  timeframes: readonly TimeframeConfig[],
+  fireAt: number,
+): PlannedAlert | null {
+  const [winner, ...losers] = timeframes
     .filter((config) => config.enabled && nextFire(config, fireAt - 1) === fireAt)
     .sort((a, b) => b.periodSec - a.periodSec);
   if (!winner) return null;
@@ -50,24 +53,24 @@ export function alertAt(configs: readonly TimeframeConfig[], fireAt: number): Pl
 
 /** The rolling window: the nearest alerts after `nowMs` that the system must hold. */
 export function planAlerts(
-  configs: readonly TimeframeConfig[],
+  timeframes: readonly TimeframeConfig[],
   switches: AlertSwitches,
   nowMs: number,
 ): PlannedAlert[] {
   // 1m and 5m outrank nothing larger, so skipping their instants changes no winner.
-  const leaders = configs.filter((config) => config.enabled && !ringsInApp(config.id, switches));
+  const leaders = timeframes.filter((config) => config.enabled && !ringsInApp(config.id, switches));
   if (!switches.alertsOn || leaders.length === 0) return [];
 
   let cursor = nowMs;
   return Array.from({ length: WINDOW_SIZE }).flatMap(() => {
     cursor = Math.min(...leaders.map((config) => nextFire(config, cursor)));
-    return alertAt(configs, cursor) ?? [];
+    return alertAt(timeframes, cursor) ?? [];
   });
 }
 
 /** The short-mode alerts that came due after `sinceMs` and are still worth ringing at `nowMs`. */
 export function inAppAlertsDue(
-  configs: readonly TimeframeConfig[],
+  timeframes: readonly TimeframeConfig[],
   switches: AlertSwitches,
   sinceMs: number,
   nowMs: number,
@@ -75,7 +78,7 @@ export function inAppAlertsDue(
   const due: PlannedAlert[] = [];
   if (!switches.alertsOn) return due;
   for (let at = wholeSecond(nowMs); at > sinceMs && nowMs - at <= TIMER_TOLERANCE_MS; at -= 1000) {
-    const alert = alertAt(configs, at);
+    const alert = alertAt(timeframes, at);
     if (alert && ringsInApp(alert.timeframeId, switches)) due.push(alert);
   }
   return due;
@@ -83,12 +86,12 @@ export function inAppAlertsDue(
 
 /** Where the window would end with short mode on, or null when that would gain nothing. */
 export function shortModeReach(
-  configs: readonly TimeframeConfig[],
+  timeframes: readonly TimeframeConfig[],
   switches: AlertSwitches,
   nowMs: number,
 ): number | null {
   const reach = (shortMode: boolean): number =>
-    planAlerts(configs, { ...switches, shortMode }, nowMs).at(-1)?.fireAt ?? 0;
+    planAlerts(timeframes, { ...switches, shortMode }, nowMs).at(-1)?.fireAt ?? 0;
   const extended = reach(true);
   return extended > reach(switches.shortMode) ? extended : null;
 }

@@ -13,13 +13,13 @@ export type Edit =
 const { format, skin, timerColor, accentColor } = DEFAULT_SETTINGS;
 const FREE_LOOK = { format, skin, timerColor, accentColor };
 
-export function needsPro(edit: Edit, configs: readonly TimeframeConfig[]): boolean {
+export function needsPro(edit: Edit, timeframes: readonly TimeframeConfig[]): boolean {
   if (edit.kind === 'settings') {
     const patch: Record<string, unknown> = edit.patch;
     return Object.entries(FREE_LOOK).some(([key, free]) => key in patch && patch[key] !== free);
   }
   const { enabled, sound = DEFAULT_SOUND } = edit.patch;
-  const addsAnother = !!enabled && configs.some((row) => row.enabled && row.id !== edit.id);
+  const addsAnother = !!enabled && timeframes.some((row) => row.enabled && row.id !== edit.id);
   return addsAnother || sound !== DEFAULT_SOUND;
 }
 
@@ -29,13 +29,19 @@ export function settingsForTier(settings: Settings, isPro: boolean): Settings {
 }
 
 /** The rows in force, with the stored sounds masked in the same way. */
-export function configsForTier(configs: TimeframeConfig[], isPro: boolean): TimeframeConfig[] {
-  return isPro ? configs : configs.map((row) => ({ ...row, sound: DEFAULT_SOUND }));
+export function timeframesForTier(
+  timeframes: TimeframeConfig[],
+  isPro: boolean,
+): TimeframeConfig[] {
+  return isPro ? timeframes : timeframes.map((row) => ({ ...row, sound: DEFAULT_SOUND }));
 }
 
 /** The enabled row edited last. Ties go to the main timeframe, then to the largest. */
-function lastChanged(configs: readonly TimeframeConfig[], main: TimeframeId): TimeframeId | null {
-  const [first] = configs
+function lastChanged(
+  timeframes: readonly TimeframeConfig[],
+  main: TimeframeId,
+): TimeframeId | null {
+  const [first] = timeframes
     .filter((row) => row.enabled)
     .sort(
       (a, b) =>
@@ -47,14 +53,17 @@ function lastChanged(configs: readonly TimeframeConfig[], main: TimeframeId): Ti
 }
 
 /** The main timeframe stays until it is turned off and another is on. */
-export function pickMain(configs: readonly TimeframeConfig[], main: TimeframeId): TimeframeId {
-  const stillOn = configs.some((row) => row.id === main && row.enabled);
-  return stillOn ? main : (lastChanged(configs, main) ?? main);
+export function pickMain(timeframes: readonly TimeframeConfig[], main: TimeframeId): TimeframeId {
+  const stillOn = timeframes.some((row) => row.id === main && row.enabled);
+  return stillOn ? main : (lastChanged(timeframes, main) ?? main);
 }
 
 /** The lapse rule. It is no edit by the user, so `updatedAt` stays. */
-export function keepOneTimeframe(configs: TimeframeConfig[], main: TimeframeId): TimeframeConfig[] {
-  if (configs.filter((row) => row.enabled).length <= 1) return configs;
-  const survivor = lastChanged(configs, main);
-  return configs.map((row) => ({ ...row, enabled: row.id === survivor }));
+export function keepOneTimeframe(
+  timeframes: TimeframeConfig[],
+  main: TimeframeId,
+): TimeframeConfig[] {
+  if (timeframes.filter((row) => row.enabled).length <= 1) return timeframes;
+  const survivor = lastChanged(timeframes, main);
+  return timeframes.map((row) => ({ ...row, enabled: row.id === survivor }));
 }

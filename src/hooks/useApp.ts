@@ -8,7 +8,7 @@ import type { Readable } from '../stores/store';
 export const AppContext = createContext<App | null>(null);
 
 /** False inside a screen that is mounted but not on show. */
-export const OnShowContext = createContext(true);
+export const ScreenFocusContext = createContext(true);
 
 export function useApp(): App {
   const app = useContext(AppContext);
@@ -29,7 +29,7 @@ export function useSetting<K extends keyof Settings>(key: K): Settings[K] {
 export function useIsLocked(): (edit: Edit) => boolean {
   const { preferences } = useApp();
   useStore(preferences.isPro);
-  useStore(preferences.configs);
+  useStore(preferences.timeframes);
   return preferences.isLocked;
 }
 
@@ -45,6 +45,6 @@ const neverChanges = () => (): void => undefined;
  */
 export function useTick<T extends string | number | boolean | null>(read: (nowMs: number) => T): T {
   const { ticker } = useApp();
-  const subscribe = useContext(OnShowContext) ? ticker.subscribe : neverChanges;
+  const subscribe = useContext(ScreenFocusContext) ? ticker.subscribe : neverChanges;
   return useSyncExternalStore(subscribe, () => read(ticker.get()));
 }

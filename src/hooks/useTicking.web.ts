@@ -1,7 +1,7 @@
 import { useContext, useLayoutEffect, useRef } from 'react';
 import type { Text, View } from 'react-native';
 
-import { OnShowContext, useApp } from './useApp';
+import { ScreenFocusContext, useApp } from './useApp';
 import type { Percent, Ticking } from './useTicking';
 
 /** Writes each new value straight to the page, so that an ordinary second renders no component. */
@@ -10,7 +10,7 @@ function usePainted<Value, Element>(
   paint: (element: HTMLElement, value: Value) => void,
 ): Ticking<Value, Element> {
   const { ticker } = useApp();
-  const onShow = useContext(OnShowContext);
+  const focused = useContext(ScreenFocusContext);
   const ref = useRef<Element>(null);
 
   useLayoutEffect(() => {
@@ -21,7 +21,7 @@ function usePainted<Value, Element>(
       painted = value;
     }
     repaint();
-    return onShow ? ticker.subscribe(repaint) : undefined;
+    return focused ? ticker.subscribe(repaint) : undefined;
   });
 
   return [read(ticker.get()), ref];

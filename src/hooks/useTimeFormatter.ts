@@ -5,7 +5,7 @@ import { momentLabel } from '../i18n/dates';
 import { useTick, useTimeZone } from './useApp';
 
 /** Prints instants in the chosen zone, and redraws its component when that zone's day turns. */
-export function useMoment(): (ms: number) => string {
+export function useTimeFormatter(): (ms: number) => string {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
   const today = useTick((now) => wallDay(now, timeZone));

@@ -6,8 +6,8 @@ import { formatClock } from '../core/format';
 import { useApp, useStore, useTimeZone } from '../hooks/useApp';
 import { MAX_WIDTH, RADIUS, SPACE, usePalette } from '../theme';
 import { Banner } from '../ui/Banner';
-import { Touch } from '../ui/PressableBase';
-import { Words } from '../ui/AppText';
+import { PressableBase } from '../ui/PressableBase';
+import { AppText } from '../ui/AppText';
 
 function ExitBanner({ deadline }: { deadline: number }): ReactElement {
   const { t } = useTranslation();
@@ -17,23 +17,23 @@ function ExitBanner({ deadline }: { deadline: number }): ReactElement {
   const ink = { color: page };
   return (
     <View role="alert">
-      <Touch
+      <PressableBase
         testID="time-stop-exit"
         onPress={timeStop.dismissExit}
         style={[styles.exit, { backgroundColor: bad }]}
       >
         <View style={styles.words}>
-          <Words look="heading" style={ink}>
+          <AppText variant="heading" style={ink}>
             {t('timeStop.exit')}
-          </Words>
-          <Words look="small" style={ink}>
+          </AppText>
+          <AppText variant="small" style={ink}>
             {t('timeStop.exitBody', { time })}
-          </Words>
+          </AppText>
         </View>
-        <Words look="strong" style={ink}>
+        <AppText variant="strong" style={ink}>
           {t('common.dismiss')}
-        </Words>
-      </Touch>
+        </AppText>
+      </PressableBase>
     </View>
   );
 }
@@ -44,7 +44,7 @@ export function AppBanners(): ReactElement | null {
   const app = useApp();
   const { page } = usePalette();
   const { state, deadline } = useStore(app.timeStop.timer);
-  const { lapseUnseen } = useStore(app.plan.record);
+  const { lapseUnseen } = useStore(app.entitlement.record);
   const unsaved = useStore(app.unsaved);
   if (state !== 'done' && !lapseUnseen && !unsaved) return null;
 
@@ -56,7 +56,7 @@ export function AppBanners(): ReactElement | null {
           <Banner
             urgent
             testID="unsaved-banner"
-            glyph="warning"
+            icon="warning"
             title={t('fault.unsavedTitle')}
             lines={[t('fault.unsavedBody')]}
             action={{ label: t('common.retry'), onPress: app.retrySaves }}
@@ -65,12 +65,12 @@ export function AppBanners(): ReactElement | null {
         {lapseUnseen && (
           <Banner
             testID="lapse-banner"
-            glyph="info"
+            icon="info"
             title={t('upgrade.lapsedTitle')}
             lines={[t('upgrade.lapsedBody')]}
             action={{
               label: t('common.gotIt'),
-              onPress: app.plan.dismissLapse,
+              onPress: app.entitlement.dismissLapse,
               testID: 'lapse-dismiss',
             }}
           />

@@ -21,7 +21,7 @@ import { MAX_WIDTH, SPACE } from '../theme';
 import { ReducedMotionContext, useSystemReducedMotion } from '../ui/motion';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { Tabs } from './Tabs';
-import { TroubleScreen } from '../screens/error/ErrorScreen';
+import { ErrorScreen } from '../screens/error/ErrorScreen';
 import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 
 const ABOVE_TAB_BAR = 96;
@@ -30,7 +30,7 @@ const ABOVE_TAB_BAR = 96;
 function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <TroubleScreen
+    <ErrorScreen
       title={t('fault.crashTitle')}
       lines={[t('fault.crashBody'), describeCause(error)]}
       action={{ label: t('fault.restart'), onPress: resetErrorBoundary }}
@@ -40,9 +40,9 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactElement {
 
 /** A sheet covers everything else, so while Upgrade is open it shows the toast itself. */
 function Overlay(): ReactElement {
-  const visit = useStore(useApp().upgrade.visit);
+  const sheet = useStore(useApp().upgrade.sheet);
   const { bottom } = useSafeAreaInsets();
-  if (visit) return <UpgradeScreen lockedEdit={visit.lockedEdit} />;
+  if (sheet) return <UpgradeScreen lockedEdit={sheet.lockedEdit} />;
   return (
     <View style={[styles.toastLayer, { bottom: bottom + ABOVE_TAB_BAR }]}>
       <Toast />
@@ -61,7 +61,7 @@ function Content(): ReactElement | null {
   if (loading.phase === 'failed') {
     const action = { label: t('common.retry'), onPress: app.retryLoad };
     return (
-      <TroubleScreen
+      <ErrorScreen
         title={t('fault.loadTitle')}
         lines={[t('fault.loadBody'), loading.cause]}
         action={action}

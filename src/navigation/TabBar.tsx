@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '../icons';
+import { AppIcon } from '../icons';
 import { RADIUS, SPACE, TYPE, usePalette } from '../theme';
 import { useIsWide } from '../ui/layout';
-import { Touch } from '../ui/PressableBase';
-import { Words } from '../ui/AppText';
+import { PressableBase } from '../ui/PressableBase';
+import { AppText } from '../ui/AppText';
 import { AppBanners } from './AppBanners';
 import { TAB_NAMES, TABS } from './tabList';
 import type { TabName } from './tabList';
@@ -25,7 +25,7 @@ function Tab({ name, active, wide, onPress }: TabProps): ReactElement {
   const tone = active ? 'accent' : 'faint';
   const underline = { borderColor: active ? palette.accent : 'transparent' };
   return (
-    <Touch
+    <PressableBase
       testID={TABS[name].testID}
       role="tab"
       aria-selected={active}
@@ -33,17 +33,17 @@ function Tab({ name, active, wide, onPress }: TabProps): ReactElement {
       style={wide ? [styles.topTab, underline] : styles.tab}
     >
       <View style={!wide && [styles.capsule, active && { backgroundColor: palette.tint }]}>
-        <Glyph name={TABS[name].glyph} color={palette[tone]} />
+        <AppIcon name={TABS[name].icon} color={palette[tone]} />
       </View>
-      <Words
-        look="strong"
+      <AppText
+        variant="strong"
         tone={tone}
         maxFontSizeMultiplier={1.2}
         style={!wide && [styles.label, !active && styles.light]}
       >
         {t(`tab.${name}`)}
-      </Words>
-    </Touch>
+      </AppText>
+    </PressableBase>
   );
 }
 
@@ -68,15 +68,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     </View>
   );
   const disclaimer = (
-    <Words look="note" tone="faint" maxFontSizeMultiplier={1.2} style={styles.disclaimer}>
+    <AppText variant="note" tone="faint" maxFontSizeMultiplier={1.2} style={styles.disclaimer}>
       {t('app.footer')}
-    </Words>
+    </AppText>
   );
 
   return wide ? (
     <View role="navigation">
       <View style={[styles.topBar, surface, { paddingTop: insets.top }]}>
-        <Words look="mark">{t('app.name')}</Words>
+        <AppText variant="mark">{t('app.name')}</AppText>
         <View style={styles.fill}>{tabs}</View>
         {disclaimer}
       </View>

@@ -7,7 +7,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './tabList';
-import { OnShowContext } from '../hooks/useApp';
+import { ScreenFocusContext } from '../hooks/useApp';
 import { usePalette } from '../theme';
 import { useIsWide } from '../ui/layout';
 import { AppearanceScreen } from '../screens/appearance/AppearanceScreen';
@@ -21,12 +21,12 @@ enableScreens();
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
-function OnShow({ children }: { children: ReactNode }): ReactElement {
-  return <OnShowContext value={useIsFocused()}>{children}</OnShowContext>;
+function ScreenFocus({ children }: { children: ReactNode }): ReactElement {
+  return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>;
 }
 
 const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
-  <OnShow>{children}</OnShow>
+  <ScreenFocus>{children}</ScreenFocus>
 );
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 

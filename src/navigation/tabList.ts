@@ -1,12 +1,12 @@
-import type { GlyphName } from '../icons';
+import type { IconName } from '../icons';
 
 export const TABS = {
-  home: { glyph: 'home', testID: 'tab-home' },
-  timeframes: { glyph: 'candles', testID: 'tab-timeframes' },
-  timeStop: { glyph: 'timer', testID: 'tab-time-stop' },
-  appearance: { glyph: 'paints', testID: 'tab-appearance' },
-  settings: { glyph: 'cog', testID: 'tab-settings' },
-} satisfies Record<string, { glyph: GlyphName; testID: string }>;
+  home: { icon: 'home', testID: 'tab-home' },
+  timeframes: { icon: 'candles', testID: 'tab-timeframes' },
+  timeStop: { icon: 'timer', testID: 'tab-time-stop' },
+  appearance: { icon: 'paints', testID: 'tab-appearance' },
+  settings: { icon: 'cog', testID: 'tab-settings' },
+} satisfies Record<string, { icon: IconName; testID: string }>;
 
 export type TabName = keyof typeof TABS;
 export type TabRoutes = Record<TabName, undefined>;

@@ -6,16 +6,16 @@ import type { Readable } from './store';
 
 /** A smaller correction of the clock cannot move an alert off its second. */
 export const JUMP_MS = 500;
-const LOOK_EVERY_MS = 30_000;
+const REFRESH_EVERY_MS = 30_000;
 
-/** Notices the changes that React Native sends no event for. */
+/** Toasts the changes that React Native sends no event for. */
 export interface DeviceWatch {
   zone: Readable<string | null>;
   language: Readable<Language>;
   clockJumps: Readable<number>;
   /** Reads the zone and the language. */
-  look(): void;
-  lookIfDue(): void;
+  refresh(): void;
+  refreshIfDue(): void;
   /** Compares the wall clock with the uptime, and raises `clockJumps` if it has been moved. */
   checkClock(): void;
 }
@@ -24,25 +24,25 @@ export function createDeviceWatch({ clock, device }: Services): DeviceWatch {
   const zone = createStore<string | null>(null);
   const language = createStore<Language>('en');
   const clockJumps = createStore(0);
-  let lookedAt = 0;
+  let refreshedAt = 0;
   let skew = clock.now() - clock.uptime();
 
-  function look(): void {
-    lookedAt = clock.uptime();
+  function refresh(): void {
+    refreshedAt = clock.uptime();
     zone.set(device.timeZone());
     const spoken = pickLanguage(device.languages());
     if (i18n.language !== spoken) void i18n.changeLanguage(spoken);
     language.set(spoken);
   }
 
-  look();
+  refresh();
   return {
     zone,
     language,
     clockJumps,
-    look,
-    lookIfDue() {
-      if (clock.uptime() - lookedAt >= LOOK_EVERY_MS) look();
+    refresh,
+    refreshIfDue() {
+      if (clock.uptime() - refreshedAt >= REFRESH_EVERY_MS) refresh();
     },
     checkClock() {
       const current = clock.now() - clock.uptime();

@@ -8,14 +8,14 @@ import type { Readable } from './store';
 /** Keeps the nearest countdown in the browser tab's title. */
 export function followInPageTitle(
   { clock, device: { page } }: Services,
-  { configs }: Preferences,
+  { timeframes }: Preferences,
   language: Readable<string>,
 ): void {
   if (!page) return;
 
   const showTitle = (): void => {
     // Each period divides the next, so the shortest one always closes first.
-    const nearest = configs.get().find((row) => row.enabled);
+    const nearest = timeframes.get().find((row) => row.enabled);
     const time = nearest && timeLeft(clock.now(), nearest.periodSec);
     page.setTitle(nearest ? t('app.tabTitle', { time, timeframe: nearest.id }) : t('app.name'));
   };
@@ -23,7 +23,7 @@ export function followInPageTitle(
 
   // Not from the ticker: that rests in a hidden tab, which is when the title is read.
   everySecond(clock, showTitle);
-  configs.subscribe(showTitle);
+  timeframes.subscribe(showTitle);
   language.subscribe(showLanguage);
   showTitle();
   showLanguage();

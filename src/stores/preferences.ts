@@ -1,7 +1,7 @@
 import type { Timers } from '../core/everySecond';
 import type { Settings } from '../core/settings';
 import {
-  configsForTier,
+  timeframesForTier,
   keepOneTimeframe,
   needsPro,
   pickMain,
@@ -18,7 +18,7 @@ import type { Readable } from './store';
 export interface Preferences {
   isPro: Readable<boolean>;
   settings: Readable<Settings>;
-  configs: Readable<TimeframeConfig[]>;
+  timeframes: Readable<TimeframeConfig[]>;
   /** The IANA name of the zone that times are printed in. */
   timeZone: Readable<string>;
   isLocked(edit: Edit): boolean;
@@ -33,20 +33,22 @@ export function createPreferences(
   deviceZone: Readable<string | null>,
   clock: Timers,
 ): Preferences {
-  const { plan, settings, timeframes } = records;
-  const isPro = derive([plan], () => plan.get().tier === 'pro');
+  const { entitlement, settings, timeframes } = records;
+  const isPro = derive([entitlement], () => entitlement.get().tier === 'pro');
 
-  function setRows(rows: TimeframeConfig[]): void {
-    timeframes.set(rows);
-    const mainTimeframe = pickMain(rows, settings.get().mainTimeframe);
+  function setTimeframes(next: TimeframeConfig[]): void {
+    timeframes.set(next);
+    const mainTimeframe = pickMain(next, settings.get().mainTimeframe);
     if (mainTimeframe !== settings.get().mainTimeframe) {
       settings.set({ ...settings.get(), mainTimeframe });
     }
   }
 
-  function editRows(patchFor: (row: TimeframeConfig) => Partial<TimeframeConfig> | null): void {
+  function editTimeframes(
+    patchFor: (row: TimeframeConfig) => Partial<TimeframeConfig> | null,
+  ): void {
     const updatedAt = new Date(clock.now()).toISOString();
-    setRows(
+    setTimeframes(
       timeframes.get().map((row) => {
         const patch = patchFor(row);
         return patch ? { ...row, ...patch, updatedAt } : row;
@@ -59,7 +61,7 @@ export function createPreferences(
   return {
     isPro,
     settings: derive([settings, isPro], () => settingsForTier(settings.get(), isPro.get())),
-    configs: derive([timeframes, isPro], () => configsForTier(timeframes.get(), isPro.get())),
+    timeframes: derive([timeframes, isPro], () => timeframesForTier(timeframes.get(), isPro.get())),
     timeZone: derive([settings, deviceZone], () =>
       resolveZone(settings.get().zone, deviceZone.get()),
     ),
@@ -67,14 +69,15 @@ export function createPreferences(
     apply(edit) {
       if (isLocked(edit)) return 'needsPro';
       if (edit.kind === 'settings') settings.set({ ...settings.get(), ...edit.patch });
-      else editRows((row) => (row.id === edit.id ? edit.patch : null));
+      else editTimeframes((row) => (row.id === edit.id ? edit.patch : null));
       return 'applied';
     },
     switchTo(id) {
-      editRows((row) => (row.enabled === (row.id === id) ? null : { enabled: !row.enabled }));
+      editTimeframes((row) => (row.enabled === (row.id === id) ? null : { enabled: !row.enabled }));
     },
     enforceFreeLimit() {
-      if (!isPro.get()) setRows(keepOneTimeframe(timeframes.get(), settings.get().mainTimeframe));
+      if (!isPro.get())
+        setTimeframes(keepOneTimeframe(timeframes.get(), settings.get().mainTimeframe));
     },
   };
 }

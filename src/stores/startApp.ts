@@ -4,21 +4,21 @@ import type { Services } from '../services/Services';
 import { createAlerts } from './alerts';
 import type { Alerts } from './alerts';
 import { createDeviceWatch } from './deviceWatch';
-import { createLive } from './liveClock';
-import type { Live } from './liveClock';
-import { createNotices, describeCause } from './toasts';
-import type { Notices } from './toasts';
+import { createLiveClockStore } from './liveClock';
+import type { LiveClockStore } from './liveClock';
+import { createToasts, describeCause } from './toasts';
+import type { Toasts } from './toasts';
 import { followInPageTitle } from './pageTitle';
-import { createPlan } from './billing/entitlement';
-import type { Plan } from './billing/entitlement';
+import { createEntitlement } from './billing/entitlement';
+import type { EntitlementStore } from './billing/entitlement';
 import { createPreferences } from './preferences';
 import type { Preferences } from './preferences';
 import { createRecords } from './persisted/records';
 import { createStore } from './store';
 import type { Readable } from './store';
 import { createTicker } from './ticker';
-import { createTimeStopControl } from './timeStop';
-import type { TimeStopControl } from './timeStop';
+import { createTimeStop } from './timeStop';
+import type { TimeStopStore } from './timeStop';
 import { createUpgrade } from './billing/upgrade';
 import type { Upgrade } from './billing/upgrade';
 
@@ -30,11 +30,11 @@ export interface App {
   ticker: Readable<number>;
   unsaved: Readable<boolean>;
   alerts: Alerts;
-  live: Live;
-  notices: Notices;
-  plan: Plan;
+  live: LiveClockStore;
+  toasts: Toasts;
+  entitlement: EntitlementStore;
   preferences: Preferences;
-  timeStop: TimeStopControl;
+  timeStop: TimeStopStore;
   upgrade: Upgrade;
   /** Applies the edit, or opens Upgrade with it when it needs Pro. */
   edit(edit: Edit): void;
@@ -51,16 +51,16 @@ export function startApp(services: Services): App {
   const { clock, device, storage } = services;
   const loading = createStore<Loading>({ phase: 'loading' });
   const foreground = createStore(false);
-  const notices = createNotices(clock);
+  const toasts = createToasts(clock);
   const watch = createDeviceWatch(services);
   const ticker = createTicker(clock);
-  const records = createRecords(storage, notices);
+  const records = createRecords(storage, toasts);
   const preferences = createPreferences(records, watch.zone, clock);
-  const plan = createPlan(services, records.plan, preferences, notices);
-  const upgrade = createUpgrade(services, plan, preferences, notices);
-  const timeStop = createTimeStopControl(services, records.timeStop);
-  const alerts = createAlerts(services, preferences, timeStop.timer, watch, notices);
-  const live = createLive(services, records.liveActivity, preferences, watch, notices);
+  const entitlement = createEntitlement(services, records.entitlement, preferences, toasts);
+  const upgrade = createUpgrade(services, entitlement, preferences, toasts);
+  const timeStop = createTimeStop(services, records.timeStop);
+  const alerts = createAlerts(services, preferences, timeStop.timer, watch, toasts);
+  const live = createLiveClockStore(services, records.liveActivity, preferences, watch, toasts);
 
   function showNow(): void {
     if (foreground.get()) ticker.run();
@@ -70,8 +70,8 @@ export function startApp(services: Services): App {
     watch.checkClock();
     alerts.ringer.ringDue();
     timeStop.finishIfDue();
-    plan.checkIfExpired();
-    watch.lookIfDue();
+    entitlement.checkIfExpired();
+    watch.refreshIfDue();
     alerts.sync.runIfDue();
   }
 
@@ -79,13 +79,13 @@ export function startApp(services: Services): App {
     watch.checkClock();
     if (!foreground.get()) alerts.ringer.skipToNow();
     foreground.set(device.isForeground());
-    if (!foreground.get()) return ticker.rest();
+    if (!foreground.get()) return ticker.pause();
 
-    watch.look();
+    watch.refresh();
     ticker.run();
     timeStop.finishIfDue();
     records.retrySaves();
-    void plan.check();
+    void entitlement.check();
     void alerts.sync.run();
     void alerts.readSilenced();
     void alerts.clearDelivered(0);
@@ -133,15 +133,15 @@ export function startApp(services: Services): App {
     unsaved: records.unsaved,
     alerts,
     live,
-    notices,
-    plan,
+    toasts,
+    entitlement,
     preferences,
     timeStop,
     upgrade,
     edit,
     editSettings: (patch) => edit({ kind: 'settings', patch }),
     openSystemSettings:
-      openSettings && (() => void openSettings().catch(notices.faultOf('settings'))),
+      openSettings && (() => void openSettings().catch(toasts.errorHandler('settings'))),
     retryLoad,
     retrySaves: records.retrySaves,
     // It leaves the plan alone: a lapse here would end promised alerts with nobody to tell.
@@ -149,7 +149,7 @@ export function startApp(services: Services): App {
       retryLoad();
       await loaded;
       if (loading.get().phase !== 'ready') return false;
-      watch.look();
+      watch.refresh();
       await Promise.all([alerts.sync.run(), alerts.clearDelivered(1)]);
       return alerts.sync.report.get().phase === 'settled';
     },

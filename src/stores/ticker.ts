@@ -7,7 +7,7 @@ import type { Readable } from './store';
 /** The second on show, in epoch ms. Everything that displays time reads this one value. */
 export interface Ticker extends Readable<number> {
   run(): void;
-  rest(): void;
+  pause(): void;
 }
 
 export function createTicker(clock: Timers): Ticker {
@@ -23,6 +23,6 @@ export function createTicker(clock: Timers): Ticker {
       stop = everySecond(clock, publish);
       publish(clock.now());
     },
-    rest: () => stop?.(),
+    pause: () => stop?.(),
   };
 }

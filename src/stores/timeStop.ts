@@ -3,7 +3,7 @@ import type { TimeStop } from '../core/timeStop';
 import type { Services } from '../services/Services';
 import type { Readable, Store } from './store';
 
-export interface TimeStopControl {
+export interface TimeStopStore {
   timer: Readable<TimeStop>;
   /** Replaces a running timer; the screen asks first. */
   start(durationSec: number): void;
@@ -13,10 +13,7 @@ export interface TimeStopControl {
   finishIfDue(): void;
 }
 
-export function createTimeStopControl(
-  { clock, newId }: Services,
-  timer: Store<TimeStop>,
-): TimeStopControl {
+export function createTimeStop({ clock, newId }: Services, timer: Store<TimeStop>): TimeStopStore {
   const current = (): TimeStop => finishIfDue(timer.get(), clock.now());
   return {
     timer,

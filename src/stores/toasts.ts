@@ -8,19 +8,19 @@ const SHOWN_MS = { good: 3000, bad: 7000 };
 
 type Fault = keyof Messages['fault'];
 
-export interface Notice {
+export interface ToastMessage {
   tone: keyof typeof SHOWN_MS;
   text: string;
   cause?: string;
 }
 
 /** The toast: one passing message at a time. */
-export interface Notices {
-  current: Readable<Notice | null>;
-  say(text: string): void;
-  fault(fault: Fault, cause?: unknown): void;
+export interface Toasts {
+  current: Readable<ToastMessage | null>;
+  show(text: string): void;
+  showError(fault: Fault, cause?: unknown): void;
   /** A rejection handler that shows the fault with its cause. */
-  faultOf(fault: Fault): (cause: unknown) => void;
+  errorHandler(fault: Fault): (cause: unknown) => void;
 }
 
 export function describeCause(cause: unknown): string | undefined {
@@ -28,24 +28,24 @@ export function describeCause(cause: unknown): string | undefined {
   return cause instanceof Error ? cause.message : String(cause);
 }
 
-export function createNotices(clock: Timers): Notices {
-  const current = createStore<Notice | null>(null);
+export function createToasts(clock: Timers): Toasts {
+  const current = createStore<ToastMessage | null>(null);
   let cancelHide: (() => void) | undefined;
 
-  function show(notice: Notice): void {
+  function display(toast: ToastMessage): void {
     cancelHide?.();
-    cancelHide = clock.setTimer(() => current.set(null), SHOWN_MS[notice.tone]);
-    current.set(notice);
+    cancelHide = clock.setTimer(() => current.set(null), SHOWN_MS[toast.tone]);
+    current.set(toast);
   }
 
-  function fault(name: Fault, cause?: unknown): void {
-    show({ tone: 'bad', text: t(`fault.${name}`), cause: describeCause(cause) });
+  function showError(name: Fault, cause?: unknown): void {
+    display({ tone: 'bad', text: t(`fault.${name}`), cause: describeCause(cause) });
   }
 
   return {
     current,
-    say: (text) => show({ tone: 'good', text }),
-    fault,
-    faultOf: (name) => (cause) => fault(name, cause),
+    show: (text) => display({ tone: 'good', text }),
+    showError,
+    errorHandler: (name) => (cause) => showError(name, cause),
   };
 }

@@ -7,15 +7,19 @@ import { MONO_FONT, TYPE, usePalette } from '../theme';
 export type Tone = 'text' | 'soft' | 'faint' | 'accent' | 'good' | 'bad';
 
 interface Props extends TextProps {
-  look?: keyof typeof styles;
+  variant?: keyof typeof styles;
   tone?: Tone;
 }
 
 /** All text but the large figures. Words are in the system sans, figures in the monospace. */
-export function Words({ look = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
+export function AppText({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
   const color = usePalette()[tone];
   return (
-    <Text lineBreakStrategyIOS="hangul-word" style={[styles[look], { color }, style]} {...rest} />
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      style={[styles[variant], { color }, style]}
+      {...rest}
+    />
   );
 }
 

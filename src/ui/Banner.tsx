@@ -11,7 +11,7 @@ import type { RowProps } from './Row';
 /** A longer label would squeeze the words, so its button goes below them. */
 const INLINE_LABEL_MAX = 9;
 
-interface Props extends Omit<RowProps, 'children' | 'glyphTone'> {
+interface Props extends Omit<RowProps, 'children' | 'iconTone'> {
   urgent?: boolean;
   action?: ButtonProps;
   testID?: string;
@@ -26,7 +26,7 @@ export function Banner({ urgent, action, testID, ...row }: Props): ReactElement 
       role={urgent ? 'alert' : undefined}
       style={[styles.banner, urgent && { borderColor: bad }]}
     >
-      <Row {...row} glyphTone={urgent ? 'bad' : 'accent'}>
+      <Row {...row} iconTone={urgent ? 'bad' : 'accent'}>
         {inline && <Button {...action} />}
       </Row>
       {action && !inline && <Button {...action} />}

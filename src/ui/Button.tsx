@@ -4,8 +4,8 @@ import { Animated, Platform, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE, usePalette } from '../theme';
 import { ReducedMotionContext } from './motion';
-import { Touch } from './PressableBase';
-import { Words } from './AppText';
+import { PressableBase } from './PressableBase';
+import { AppText } from './AppText';
 
 export interface ButtonProps {
   label: string;
@@ -31,18 +31,18 @@ export function Button({ label, primary, grow, ...touch }: ButtonProps): ReactEl
     ? { backgroundColor: palette.text, borderColor: palette.text }
     : { backgroundColor: palette.control, borderColor: palette.outline };
   return (
-    <Touch
+    <PressableBase
       {...touch}
       onPressIn={() => springTo(0.95)}
       onPressOut={() => springTo(1)}
       style={grow && styles.grow}
     >
       <Animated.View style={[styles.face, colors, { transform: [{ scale }] }]}>
-        <Words look="strong" style={[styles.label, primary && { color: palette.page }]}>
+        <AppText variant="strong" style={[styles.label, primary && { color: palette.page }]}>
           {label}
-        </Words>
+        </AppText>
       </Animated.View>
-    </Touch>
+    </PressableBase>
   );
 }
 

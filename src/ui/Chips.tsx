@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Glyph } from '../icons';
+import { AppIcon } from '../icons';
 import { choiceColors, RADIUS, SPACE, TYPE, usePalette } from '../theme';
-import { Touch } from './PressableBase';
-import { Words } from './AppText';
+import { PressableBase } from './PressableBase';
+import { AppText } from './AppText';
 
 const GAP = 6;
 
@@ -34,18 +34,18 @@ export function Chip({
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <Touch
+    <PressableBase
       {...touch}
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       aria-label={locked ? t('common.locked', { name: label }) : label}
       style={[styles.chip, choiceColors(palette, selected)]}
     >
-      {locked && <Glyph name="lock" color={palette.faint} size={12} />}
-      <Words tone={selected ? 'accent' : 'soft'} style={[styles.label, selected && styles.bold]}>
+      {locked && <AppIcon name="lock" color={palette.faint} size={12} />}
+      <AppText tone={selected ? 'accent' : 'soft'} style={[styles.label, selected && styles.bold]}>
         {label}
-      </Words>
-    </Touch>
+      </AppText>
+    </PressableBase>
   );
 }
 

@@ -1,31 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '../icons';
-import type { GlyphName } from '../icons';
+import { AppIcon } from '../icons';
+import type { IconName } from '../icons';
 import { SPACE, usePalette } from '../theme';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 interface Props {
-  glyph: GlyphName;
+  icon: IconName;
   title: string;
   lines: (string | undefined)[];
   children?: ReactNode;
 }
 
 /** A space with nothing else in it: a mark, what happened, and what to do. */
-export function Blank({ glyph, title, lines, children }: Props): ReactElement {
+export function EmptyView({ icon, title, lines, children }: Props): ReactElement {
   const { accent } = usePalette();
   return (
     <View style={styles.blank}>
-      <Glyph name={glyph} color={accent} size={36} />
-      <Words look="mark" role="heading" style={styles.centred}>
+      <AppIcon name={icon} color={accent} size={36} />
+      <AppText variant="mark" role="heading" style={styles.centred}>
         {title}
-      </Words>
+      </AppText>
       {lines.filter(Boolean).map((line) => (
-        <Words key={line} tone="soft" style={styles.centred}>
+        <AppText key={line} tone="soft" style={styles.centred}>
           {line}
-        </Words>
+        </AppText>
       ))}
       {children}
     </View>

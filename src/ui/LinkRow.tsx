@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Glyph } from '../icons';
+import { AppIcon } from '../icons';
 import { SPACE, usePalette } from '../theme';
 import { Row } from './Row';
 import type { RowProps } from './Row';
-import { Touch } from './PressableBase';
+import { PressableBase } from './PressableBase';
 
 interface Props extends RowProps {
   onPress(): void;
@@ -16,9 +16,9 @@ interface Props extends RowProps {
 export function LinkRow({ onPress, testID, children, ...row }: Props): ReactElement {
   const { faint } = usePalette();
   return (
-    <Touch testID={testID} onPress={onPress} style={styles.link}>
-      <Row {...row}>{children || <Glyph name="right" color={faint} size={16} />}</Row>
-    </Touch>
+    <PressableBase testID={testID} onPress={onPress} style={styles.link}>
+      <Row {...row}>{children || <AppIcon name="right" color={faint} size={16} />}</Row>
+    </PressableBase>
   );
 }
 

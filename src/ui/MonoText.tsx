@@ -20,7 +20,7 @@ export function fitFigures(characters: number, width: number, maxSize: number): 
 }
 
 /** Large figures. They are fitted to their box, so the system's text size does not apply. */
-export function Figures({ children, size, color, ...rest }: Props): ReactElement {
+export function MonoText({ children, size, color, ...rest }: Props): ReactElement {
   return (
     <Text
       {...rest}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_WIDTH, SPACE, usePalette } from '../theme';
 import { useIsWide } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 interface Props {
   title?: string;
@@ -43,12 +43,12 @@ export function Page(props: Props): ReactElement {
       <ScrollView ref={scroller} contentContainerStyle={[styles.column, { maxWidth }]}>
         {!!title && (
           <View style={styles.heading}>
-            <Words look="heading" role="heading">
+            <AppText variant="heading" role="heading">
               {title}
-            </Words>
-            <Words look="small" tone="faint">
+            </AppText>
+            <AppText variant="small" tone="faint">
               {subtitle}
-            </Words>
+            </AppText>
           </View>
         )}
         {children}

@@ -5,14 +5,19 @@ import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { TOUCH_MIN } from '../theme';
 import { keyProps } from './keys';
 
-export interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface PressableBaseProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of every control: a role, a thumb-sized target and a visible press. */
-export function Touch({ role = 'button', style, onPress, ...rest }: TouchProps): ReactElement {
+export function PressableBase({
+  role = 'button',
+  style,
+  onPress,
+  ...rest
+}: PressableBaseProps): ReactElement {
   // The web gives Space to buttons alone; switches, radios and tabs are expected to take it too.
   function onKey(key: string): boolean {
     const pressed = key === ' ' && role !== 'button' && !rest.disabled;

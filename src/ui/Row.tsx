@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '../icons';
-import type { GlyphName } from '../icons';
+import { AppIcon } from '../icons';
+import type { IconName } from '../icons';
 import { SPACE, usePalette } from '../theme';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 import type { Tone } from './AppText';
 
 export interface RowProps {
-  glyph?: GlyphName;
-  glyphTone?: Tone;
+  icon?: IconName;
+  iconTone?: Tone;
   title: string;
   /** Grey lines under the title. Empty ones are left out. */
   lines?: (string | false | undefined)[];
@@ -18,8 +18,8 @@ export interface RowProps {
 }
 
 export function Row({
-  glyph,
-  glyphTone = 'accent',
+  icon,
+  iconTone = 'accent',
   title,
   lines = [],
   children,
@@ -27,13 +27,13 @@ export function Row({
   const palette = usePalette();
   return (
     <View style={styles.row}>
-      {glyph && <Glyph name={glyph} color={palette[glyphTone]} />}
+      {icon && <AppIcon name={icon} color={palette[iconTone]} />}
       <View style={styles.words}>
-        <Words look="strong">{title}</Words>
+        <AppText variant="strong">{title}</AppText>
         {lines.filter(Boolean).map((line, index) => (
-          <Words key={index} look="note" tone="faint">
+          <AppText key={index} variant="note" tone="faint">
             {line}
-          </Words>
+          </AppText>
         ))}
       </View>
       {children}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../theme';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 interface Props {
   label: string;
@@ -15,16 +15,16 @@ interface Props {
 export function Section({ label, note, exclusive, children }: Props): ReactElement {
   return (
     <View style={styles.section}>
-      <Words look="label" tone="faint">
+      <AppText variant="label" tone="faint">
         {label}
-      </Words>
+      </AppText>
       <View role={exclusive ? 'radiogroup' : 'group'} aria-label={label}>
         {children}
       </View>
       {!!note && (
-        <Words look="note" tone="faint">
+        <AppText variant="note" tone="faint">
           {note}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Glyph } from '../icons';
+import { AppIcon } from '../icons';
 import { MAX_WIDTH, RADIUS, SCRIM, SPACE, usePalette } from '../theme';
-import { Touch } from './PressableBase';
-import { Words } from './AppText';
+import { PressableBase } from './PressableBase';
+import { AppText } from './AppText';
 
 interface Props {
   title: string;
@@ -35,12 +35,12 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactElement
           style={[styles.sheet, { backgroundColor: card, borderColor: outline }]}
         >
           <View style={styles.head}>
-            <Words look="mark" role="heading" style={styles.title}>
+            <AppText variant="mark" role="heading" style={styles.title}>
               {title}
-            </Words>
-            <Touch aria-label={t('common.close')} onPress={onClose} style={styles.close}>
-              <Glyph name="close" color={soft} />
-            </Touch>
+            </AppText>
+            <PressableBase aria-label={t('common.close')} onPress={onClose} style={styles.close}>
+              <AppIcon name="close" color={soft} />
+            </PressableBase>
           </View>
           <ScrollView
             tabIndex={0}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, usePalette } from '../theme';
-import { Touch } from './PressableBase';
+import { PressableBase } from './PressableBase';
 
 export interface ToggleProps {
   label: string;
@@ -17,7 +17,7 @@ export function Toggle({ label, on, onChange, testID }: ToggleProps): ReactEleme
     ? { backgroundColor: accent, borderColor: accent, alignItems: 'flex-end' as const }
     : { backgroundColor: control, borderColor: faint };
   return (
-    <Touch
+    <PressableBase
       testID={testID}
       role="switch"
       aria-label={label}
@@ -28,7 +28,7 @@ export function Toggle({ label, on, onChange, testID }: ToggleProps): ReactEleme
       <View style={[styles.track, track]}>
         <View style={[styles.knob, { backgroundColor: on ? card : faint }]} />
       </View>
-    </Touch>
+    </PressableBase>
   );
 }
 

@@ -34,12 +34,12 @@ test('the window equals a brute-force walk for all 128 sets of timeframes', () =
         fc.boolean(),
         (picked, now, shortMode, reversed) => {
           const on = IDS.flatMap((id, bit) => (set & (1 << bit) ? [[id, picked[bit]]] : []));
-          const configs = rows(Object.fromEntries(on));
+          const timeframes = rows(Object.fromEntries(on));
           const switches = { alertsOn: true, shortMode };
-          const expected = walkAlerts(configs, switches, now, { limit: 60 });
-          expect(planAlerts(reversed ? configs.toReversed() : configs, switches, now)).toEqual(
-            expected,
-          );
+          const expected = walkAlerts(timeframes, switches, now, { limit: 60 });
+          expect(
+            planAlerts(reversed ? timeframes.toReversed() : timeframes, switches, now),
+          ).toEqual(expected);
         },
       ),
       { seed: set, numRuns: 25 },

@@ -95,5 +95,5 @@ test('a refusal shows as disabled and a second tap opens the settings; other fai
   factory.error = 'Failed to start live activity: too many';
   await live.press();
   expect(live.refused.get()).toBe(false);
-  expect(phone.app.notices.current.get().cause).toBe(factory.error);
+  expect(phone.app.toasts.current.get().cause).toBe(factory.error);
 });

@@ -57,23 +57,23 @@ export function createAuditor(phone) {
     afterMs,
     untilMs,
     alerts: (from, to) =>
-      walkAlerts(choices.configs, choices.settings, from, {
+      walkAlerts(choices.timeframes, choices.settings, from, {
         untilMs: to,
         route: kind === 'inApp' ? 'app' : 'system',
       }).map((alert) => ({ ...alert, kind })),
   });
 
   function readChoices({ preferences }) {
-    const [configs, settings] = [preferences.configs.get(), preferences.settings.get()];
-    const on = configs
+    const [timeframes, settings] = [preferences.timeframes.get(), preferences.settings.get()];
+    const on = timeframes
       .filter((row) => row.enabled)
       .map((row) => [row.id, row.offsetSec, row.sound]);
-    return { configs, settings, key: [settings.alertsOn, settings.shortMode, on].join() };
+    return { timeframes, settings, key: [settings.alertsOn, settings.shortMode, on].join() };
   }
 
   function notePromises(app, report, isNewReport) {
     const choices = readChoices(app);
-    const coming = app.alerts.coming.get();
+    const coming = app.alerts.confirmed.get();
     const timer = app.timeStop.timer.get();
     const trusted = clockChange.noticed && system.permission === 'granted';
 
@@ -92,7 +92,7 @@ export function createAuditor(phone) {
     replace('inApp', ringing ? candlePromise('inApp', choices, clock.now(), Infinity) : null);
 
     const { deadline: fireAt, state } = timer;
-    const isSet = report.assured.some(
+    const isSet = report.confirmed.some(
       (alert) => alert.notificationId === 'time-stop' && alert.fireAt === fireAt,
     );
     if (
@@ -119,7 +119,7 @@ export function createAuditor(phone) {
 
     // A promise must also be worth having: it starts with the next alert and fills the window.
     const untilMs = coming[0]?.fireAt ?? Infinity;
-    const [first] = walkAlerts(choices.configs, choices.settings, clock.now() + 2000, {
+    const [first] = walkAlerts(choices.timeframes, choices.settings, clock.now() + 2000, {
       untilMs,
       limit: 1,
     });
@@ -147,8 +147,8 @@ export function createAuditor(phone) {
     if ((fireAt / 1000 + secondsBefore) % PERIODS[timeframeIn(title)] !== 0)
       faults.wrongInstant.push(label);
     if (settledChoices && settledChoices.uptime < ring.uptime) {
-      const { configs, settings } = settledChoices;
-      if (walkAlerts(configs, settings, fireAt - 1, { untilMs: fireAt }).length === 0)
+      const { timeframes, settings } = settledChoices;
+      if (walkAlerts(timeframes, settings, fireAt - 1, { untilMs: fireAt }).length === 0)
         faults.unwanted.push(label);
     }
     return true;
@@ -187,7 +187,7 @@ export function createAuditor(phone) {
     const view = ready
       ? {
           report: app.alerts.sync.report.get(),
-          configs: app.preferences.configs.get(),
+          timeframes: app.preferences.timeframes.get(),
           settings: app.preferences.settings.get(),
           timer: app.timeStop.timer.get(),
           permission: app.alerts.sync.permission.get(),

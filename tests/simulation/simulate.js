@@ -113,9 +113,9 @@ export async function simulate({ os, seed, days }) {
     system.deliveryLagMs = pick([0, 0, 300, 1000]);
     failureShare = pick([0, 0, 0, 0.05, 0.4]);
     await wake({ foreground: true });
-    if (phone.app.plan.record.get().lapseUnseen) {
+    if (phone.app.entitlement.record.get().lapseUnseen) {
       events.lapses++;
-      phone.app.plan.dismissLapse();
+      phone.app.entitlement.dismissLapse();
     }
     for (let steps = upTo(5); steps > 0; steps--) {
       await wait(pick([300, 3 * SECOND, MINUTE]));

@@ -3,7 +3,7 @@ import { hms, HOUR, MINUTE, SECOND, utc } from '../support/time';
 
 const LAST = 'This is the last alert set. Open the app to keep them going.';
 const times = (phone) => phone.pendingCandles().map((entry) => entry.fireAt);
-const promised = (phone) => phone.app.alerts.coming.get().map((alert) => alert.fireAt);
+const confirmed = (phone) => phone.app.alerts.confirmed.get().map((alert) => alert.fireAt);
 const report = (phone) => phone.app.alerts.sync.report.get();
 const setRow = (phone, id, patch) => phone.app.edit({ kind: 'timeframe', id, patch });
 
@@ -12,7 +12,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
   test('with the app closed the window rings to its end, and the last alert says so', async () => {
     const phone = await open({ rows: { '1m': {} }, at: '12:00:30' });
-    expect(promised(phone).at(-1)).toBe(utc('13:00'));
+    expect(confirmed(phone).at(-1)).toBe(utc('13:00'));
     phone.kill();
     await phone.clock.advance(2 * HOUR);
     expect(phone.heard()).toHaveLength(60);
@@ -43,7 +43,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   test('an edit withdraws the promise, cancels first, and then adds nearest first', async () => {
     const phone = await open();
     setRow(phone, '1H', { offsetSec: 5 });
-    expect(promised(phone)).toEqual([]);
+    expect(confirmed(phone)).toEqual([]);
     await phone.clock.settle();
     const { writes } = phone.system;
     expect(writes.map((write) => write.call)).toEqual([
@@ -53,7 +53,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(writes.slice(60).map((write) => write.id)).toEqual(
       phone.pendingCandles().map((entry) => entry.identifier),
     );
-    expect(promised(phone)).toEqual(times(phone));
+    expect(confirmed(phone)).toEqual(times(phone));
   });
 
   test('five quick edits on a slow system end in the last plan, with Time Stop intact', async () => {
@@ -74,7 +74,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       '15:59:30',
       '16:00:00',
     ]);
-    expect(promised(phone)).toEqual(times(phone));
+    expect(confirmed(phone)).toEqual(times(phone));
     expect(phone.system.pending.has('time-stop')).toBe(true);
     expect(phone.system.writes.filter((write) => write.id === 'time-stop')).toEqual([]);
     expect(phone.system.peakPending).toBe(61);
@@ -89,7 +89,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       await phone.leave();
       await phone.clock.advanceTo(utc('12:15:00.300'));
       await phone[arrive]();
-      expect(promised(phone)).toHaveLength(59);
+      expect(confirmed(phone)).toHaveLength(59);
       expect(phone.pendingCandles().map((entry) => entry.content.body)).toEqual([
         ...Array(59),
         LAST,
@@ -97,7 +97,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       await phone.clock.advance(MINUTE);
       expect(phone.heard()).toEqual(['12:15:01 15m candle closed']);
       expect(phone.system.peakCandles).toBe(60);
-      expect(promised(phone)).toHaveLength(60);
+      expect(confirmed(phone)).toHaveLength(60);
     },
   );
 
@@ -111,8 +111,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     phone.app.editSettings({ alertsOn: true });
     await phone.clock.advance(30 * SECOND);
     expect(phone.system.writes[0].id).toContain(`${utc('12:01')}`);
-    expect(promised(phone)).toHaveLength(60);
-    expect(promised(phone)[0]).toBe(utc('12:02'));
+    expect(confirmed(phone)).toHaveLength(60);
+    expect(confirmed(phone)[0]).toBe(utc('12:02'));
     expect(report(phone).phase).toBe('settled');
   });
 
@@ -122,7 +122,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     phone.app.editSettings({ alertsOn: true });
     await phone.clock.settle();
     expect(times(phone)).toHaveLength(59);
-    expect(promised(phone).map(hms)).toEqual(['13:00:00', '14:00:00']);
+    expect(confirmed(phone).map(hms)).toEqual(['13:00:00', '14:00:00']);
     expect(report(phone)).toMatchObject({ phase: 'failed', cause: 'schedule failed' });
     expect(phone.system.writes).toHaveLength(62);
 
@@ -130,7 +130,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await phone.clock.advance(4 * SECOND);
     expect(report(phone).phase).toBe('failed');
     await phone.clock.advance(SECOND);
-    expect(promised(phone)).toHaveLength(60);
+    expect(confirmed(phone)).toHaveLength(60);
     expect(report(phone)).toMatchObject({ phase: 'settled', cause: undefined });
   });
 
@@ -140,7 +140,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     setRow(phone, '1H', { offsetSec: 5 });
     await phone.clock.advance(SECOND);
     expect(phone.system.peakCandles).toBe(60);
-    expect(report(phone)).toMatchObject({ phase: 'failed', assured: [] });
+    expect(report(phone)).toMatchObject({ phase: 'failed', confirmed: [] });
   });
 
   test('a list that cannot be read leaves the alerts, and the promise, as they were', async () => {
@@ -148,7 +148,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     phone.system.failWhen = (call) => call === 'list';
     await phone.return();
     expect(report(phone)).toMatchObject({ phase: 'failed', cause: 'list failed' });
-    expect(promised(phone)).toHaveLength(60);
+    expect(confirmed(phone)).toHaveLength(60);
     expect(phone.system.writes).toEqual([]);
   });
 
@@ -186,7 +186,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       const phone = await open({ rows: { '15m': {} }, at: '12:07:00' });
       phone.setClock(byMs);
       await phone.clock.advance(SECOND);
-      expect(hms(promised(phone)[0])).toBe(close);
+      expect(hms(confirmed(phone)[0])).toBe(close);
       await phone.leave();
       await phone.clock.advance(20 * MINUTE);
       expect(phone.heard()).toEqual([`${close} 15m candle closed`]);
@@ -314,7 +314,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   test('the test alert rings in 5 s and is no part of the window', async () => {
     const phone = await open({ rows: { '1H': { sound: 'wood' } } });
     await phone.app.alerts.sendTest();
-    expect(phone.app.notices.current.get().text).toBe('A test alert will ring in 5 s.');
+    expect(phone.app.toasts.current.get().text).toBe('A test alert will ring in 5 s.');
     phone.app.editSettings({ alertsOn: false });
     await phone.clock.advance(10 * SECOND);
     expect(phone.heard()).toEqual(['12:00:35 Test alert']);
@@ -336,7 +336,7 @@ test('requests that iOS silently drops are not promised', async () => {
     phone.system.pending.set(`other-${n}`, { identifier: `other-${n}`, content: {} });
   phone.app.editSettings({ alertsOn: true });
   await phone.clock.settle();
-  expect(promised(phone)).toHaveLength(54);
+  expect(confirmed(phone)).toHaveLength(54);
   expect(report(phone).phase).toBe('failed');
 });
 
@@ -381,14 +381,14 @@ test('a Time Stop that ends on a close is not listed as a candle alert', async (
   const phone = await openPhone({ rows: { '1m': {} } });
   phone.app.timeStop.start(30);
   await phone.clock.settle();
-  expect(promised(phone)).toEqual(times(phone));
+  expect(confirmed(phone)).toEqual(times(phone));
 });
 
 test('a test alert without permission says why it was not set', async () => {
   const phone = await openPhone();
   phone.system.permission = 'denied';
   await phone.app.alerts.sendTest();
-  expect(phone.app.notices.current.get()).toEqual({
+  expect(phone.app.toasts.current.get()).toEqual({
     tone: 'bad',
     text: 'The test alert could not be set.',
     cause: 'Notifications are not allowed.',
@@ -397,14 +397,14 @@ test('a test alert without permission says why it was not set', async () => {
 
 test('a pass that breaks is reported and does not block the next', async () => {
   const phone = await openPhone();
-  const broken = jest.spyOn(phone.app.preferences.configs, 'get').mockImplementationOnce(() => {
+  const broken = jest.spyOn(phone.app.preferences.timeframes, 'get').mockImplementationOnce(() => {
     throw new Error('broken pass');
   });
   await phone.app.alerts.sync.run();
   expect(report(phone)).toMatchObject({ phase: 'failed', cause: 'broken pass' });
   broken.mockRestore();
   await phone.clock.advance(5 * SECOND);
-  expect(promised(phone)).toHaveLength(60);
+  expect(confirmed(phone)).toHaveLength(60);
 });
 
 test('the zone is read twice a minute, not on every tick', async () => {

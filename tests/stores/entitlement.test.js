@@ -2,12 +2,12 @@ import { openPhone } from '../support/phone';
 import { DAY, HOUR, SECOND } from '../support/time';
 
 const enabled = ({ app }) =>
-  app.preferences.configs
+  app.preferences.timeframes
     .get()
     .filter((row) => row.enabled)
     .map((row) => `${row.id} ${row.sound}`);
 const isPro = ({ app }) => app.preferences.isPro.get();
-const toast = ({ app }) => app.notices.current.get();
+const toast = ({ app }) => app.toasts.current.get();
 
 /** A monthly subscriber with three timeframes and a look of their own, an hour from the end. */
 async function subscriber() {
@@ -58,10 +58,10 @@ test('the user is told of a lapse once, and buying again brings their choices ba
   const phone = await subscriber();
   await phone.clock.advance(HOUR);
   await phone.launch();
-  expect(phone.app.plan.record.get().lapseUnseen).toBe(true);
-  phone.app.plan.dismissLapse();
+  expect(phone.app.entitlement.record.get().lapseUnseen).toBe(true);
+  phone.app.entitlement.dismissLapse();
   await phone.launch();
-  expect(phone.app.plan.record.get()).toMatchObject({
+  expect(phone.app.entitlement.record.get()).toMatchObject({
     lapseUnseen: false,
     lastCheckedAt: phone.clock.now(),
   });
@@ -94,12 +94,12 @@ test('cancelling a purchase is no error', async () => {
 test('a store that refuses leaves the cached entitlement alone', async () => {
   const phone = await openPhone();
   await phone.app.upgrade.buy('monthly');
-  const before = phone.app.plan.record.get();
+  const before = phone.app.entitlement.record.get();
   phone.billing.simulate({ outcome: 'failure' });
   for (const attempt of [() => phone.app.upgrade.buy('lifetime'), phone.app.upgrade.restore]) {
     await attempt();
     expect(toast(phone)).toMatchObject({ tone: 'bad', cause: 'The store refused the request.' });
-    expect(phone.app.plan.record.get()).toBe(before);
+    expect(phone.app.entitlement.record.get()).toBe(before);
   }
 });
 

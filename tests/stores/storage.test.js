@@ -29,7 +29,7 @@ test('a first launch has the device zone and 1H at the close with the tick sound
     format: 'HHmmss',
     onboarded: false,
   });
-  expect(preferences.configs.get().filter((row) => row.enabled)).toMatchObject([
+  expect(preferences.timeframes.get().filter((row) => row.enabled)).toMatchObject([
     { id: '1H', offsetSec: 0, sound: 'tick' },
   ]);
 });
@@ -37,14 +37,14 @@ test('a first launch has the device zone and 1H at the close with the tick sound
 test('data in format 1 opens whole', async () => {
   const app = await phoneWithData().launch();
   expect(app.preferences.settings.get()).toEqual(stored('settings'));
-  expect(app.preferences.configs.get()).toEqual(stored('timeframes'));
+  expect(app.preferences.timeframes.get()).toEqual(stored('timeframes'));
   expect(app.timeStop.timer.get()).toEqual(stored('time-stop'));
   expect(app.live.activity.get()).toEqual(stored('live-activity'));
-  expect(app.plan.record.get()).toEqual({
+  expect(app.entitlement.record.get()).toEqual({
     ...stored('entitlement'),
     lastCheckedAt: utc('12:00:30'),
   });
-  expect(app.notices.current.get()).toBeNull();
+  expect(app.toasts.current.get()).toBeNull();
 });
 
 test('a damaged field falls back alone, the user is told once, and a copy is kept', async () => {
@@ -62,15 +62,15 @@ test('a damaged field falls back alone, the user is told once, and a copy is kep
     zone: 'device',
     skin: 'minimal',
   });
-  expect(app.preferences.configs.get().slice(1)).toEqual(
+  expect(app.preferences.timeframes.get().slice(1)).toEqual(
     stored('timeframes')
       .slice(1)
       .map((row) => (row.id === '15m' ? { ...row, offsetSec: 0 } : row)),
   );
   expect(app.timeStop.timer.get()).toEqual(stored('time-stop'));
-  expect(app.notices.current.get().text).toMatch(/damaged setting/);
+  expect(app.toasts.current.get().text).toMatch(/damaged setting/);
   expect(phone.disk.get(`${SETTINGS}.damaged`)).toBe(original);
-  expect((await phone.launch()).notices.current.get()).toBeNull();
+  expect((await phone.launch()).toasts.current.get()).toBeNull();
 });
 
 test.each(['{"version":1,"da', '', 'null', '[]', '{"version":1,"data":42}'])(
@@ -78,7 +78,7 @@ test.each(['{"version":1,"da', '', 'null', '[]', '{"version":1,"data":42}'])(
   async (text) => {
     const app = await phoneWithData((records) => (records[SETTINGS] = text)).launch();
     expect(app.preferences.settings.get().zone).toBe('device');
-    expect(app.preferences.configs.get()).toEqual(stored('timeframes'));
+    expect(app.preferences.timeframes.get()).toEqual(stored('timeframes'));
   },
 );
 

@@ -27,12 +27,12 @@ export const rows = (on) =>
 
 /** The alerts on one route in `(afterMs, untilMs]`, found by trying every fifth second. */
 export function walkAlerts(
-  configs,
+  timeframes,
   switches,
   afterMs,
   { untilMs = Infinity, limit = Infinity, route = 'system' },
 ) {
-  const enabled = IDS.map((id) => configs.find((row) => row.id === id)).filter(
+  const enabled = IDS.map((id) => timeframes.find((row) => row.id === id)).filter(
     (row) => row.enabled,
   );
   const routeOf = ({ id }) => (switches.shortMode && ['1m', '5m'].includes(id) ? 'app' : 'system');

@@ -23,14 +23,14 @@ const BODIES = [
 ] as const;
 
 /** One more candle is lit for each twelfth of the period. */
-function Candles({ periodSec, trim, maxSize }: SkinProps): ReactElement {
+function Candles({ periodSec, progressColor, maxSize }: SkinProps): ReactElement {
   const height = maxSize * 0.6;
   const { outline } = usePalette();
   const progress = useProgress(periodSec, BODIES.length);
   return (
     <View style={[styles.candles, { height }]}>
       {BODIES.map(([from, to], place) => {
-        const color = place / BODIES.length <= progress ? trim : outline;
+        const color = place / BODIES.length <= progress ? progressColor : outline;
         const wick = { top: (from - 0.15) * height, height: (to - from + 0.3) * height };
         const body = { top: from * height, height: (to - from) * height };
         return (

@@ -26,7 +26,7 @@ const SKIN_VIEWS: Record<Skin, ComponentType<SkinProps>> = {
 /** What a face's padding and border take from its width. */
 export const FACE_INSET = 2 * (SPACE.md + 1);
 
-interface Props extends Omit<SkinProps, 'color' | 'trim'> {
+interface Props extends Omit<SkinProps, 'color' | 'progressColor'> {
   skin: Skin;
   above?: ReactNode;
   below?: ReactNode;
@@ -47,7 +47,7 @@ function FaceCard({ skin, above, below, cardProps, width, ...rest }: Props): Rea
         {...rest}
         width={width - FACE_INSET}
         color={warning ?? timerColor}
-        trim={warning ?? accent}
+        progressColor={warning ?? accent}
       />
       {below}
     </Card>
@@ -55,7 +55,7 @@ function FaceCard({ skin, above, below, cardProps, width, ...rest }: Props): Rea
 }
 
 /** A live countdown on its dark card. The warning colours are applied here, for every skin. */
-export function Face(props: Props): ReactElement {
+export function CountdownFace(props: Props): ReactElement {
   return (
     <Theme face>
       <FaceCard {...props} />

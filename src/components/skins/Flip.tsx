@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FLAP_COLORS, usePalette } from '../../theme';
-import { Figures } from '../../ui/MonoText';
+import { MonoText } from '../../ui/MonoText';
 import { ProgressBar, sizeFor, Stage, useTimeLeft } from './parts';
 import type { SkinProps } from './parts';
 
@@ -20,9 +20,9 @@ interface FlapProps {
 const Flap = memo(function Flap({ character, color, size }: FlapProps): ReactElement {
   const { page } = usePalette();
   const figure = (
-    <Figures size={size} color={color}>
+    <MonoText size={size} color={color}>
       {character}
-    </Figures>
+    </MonoText>
   );
   if (character === ':') return <View style={{ marginHorizontal: -size * 0.1 }}>{figure}</View>;
 

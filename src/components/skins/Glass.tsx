@@ -9,12 +9,12 @@ import type { SkinProps } from './parts';
 const CORNER_TO_CORNER = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 export function Glass(props: SkinProps): ReactElement {
-  const { trim, width } = props;
+  const { progressColor, width } = props;
   return (
     <Stage progress={<ProgressBar {...props} />}>
       <LinearGradient
         {...CORNER_TO_CORNER}
-        colors={[`${trim}38`, `${trim}0d`, `${trim}26`]}
+        colors={[`${progressColor}38`, `${progressColor}0d`, `${progressColor}26`]}
         style={[centred, styles.pane]}
       >
         <LinearGradient colors={['#ffffff1f', '#ffffff05']} style={styles.sheen} />

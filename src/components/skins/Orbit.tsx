@@ -6,9 +6,11 @@ import { Ring } from '../../ui/Ring';
 import { centred, Digits, useProgress } from './parts';
 import type { SkinProps } from './parts';
 
-function Satellite({ periodSec, trim, size }: SkinProps & { size: number }): ReactElement {
+function Satellite({ periodSec, progressColor, size }: SkinProps & { size: number }): ReactElement {
   const fraction = useProgress(periodSec);
-  return <Ring size={size} stroke={2} dot={3 + size / 50} fraction={fraction} color={trim} />;
+  return (
+    <Ring size={size} stroke={2} dot={3 + size / 50} fraction={fraction} color={progressColor} />
+  );
 }
 
 /** The figures sit inside the orbit where there is room, and beside it where there is not. */

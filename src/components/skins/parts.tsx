@@ -7,7 +7,7 @@ import { useTick } from '../../hooks/useApp';
 import { RADIUS, SPACE, usePalette } from '../../theme';
 import { fitFigures } from '../../ui/MonoText';
 import { useTickingWidth } from '../../hooks/useTicking';
-import { TickingFigures } from '../TickingText';
+import { TickingText } from '../TickingText';
 
 /** Fine enough to look continuous; a long candle's progress then redraws only now and then. */
 const PROGRESS_STEPS = 120;
@@ -23,7 +23,7 @@ export interface DigitsProps {
 
 export interface SkinProps extends DigitsProps {
   /** For the progress: the accent, or the warning colour. */
-  trim: string;
+  progressColor: string;
   /** The card has the screen to itself. */
   solo?: boolean;
 }
@@ -45,7 +45,7 @@ export function sizeFor(periodSec: number, width: number, maxSize: number): numb
 export function Digits({ periodSec, color, width, maxSize, testID }: DigitsProps): ReactElement {
   const size = sizeFor(periodSec, width, maxSize);
   return (
-    <TickingFigures
+    <TickingText
       testID={testID}
       color={color}
       size={size}
@@ -54,11 +54,11 @@ export function Digits({ periodSec, color, width, maxSize, testID }: DigitsProps
   );
 }
 
-function BarFill({ periodSec, trim }: SkinProps): ReactElement {
+function BarFill({ periodSec, progressColor }: SkinProps): ReactElement {
   const [width, ref] = useTickingWidth(
     (now) => `${(stepsElapsed(now, periodSec, PROGRESS_STEPS) * 100) / PROGRESS_STEPS}%`,
   );
-  return <View ref={ref} style={[styles.fill, { width, backgroundColor: trim }]} />;
+  return <View ref={ref} style={[styles.fill, { width, backgroundColor: progressColor }]} />;
 }
 
 export function ProgressBar(props: SkinProps): ReactElement {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ColorPicker } from './ColorPicker';
 import { SkinPicker } from './SkinPicker';
-import { Face } from '../../components/skins/CountdownFace';
+import { CountdownFace } from '../../components/skins/CountdownFace';
 import { PERIOD_SEC } from '../../core/timeframes';
 import { useApp, useSetting } from '../../hooks/useApp';
 import { MAX_WIDTH } from '../../theme';
@@ -21,7 +21,7 @@ export function AppearanceScreen(): ReactElement {
     <Page title={t('tab.appearance')} subtitle={t('appearance.subtitle')}>
       {/* The daily candle, so that a warning colour hardly ever hides the one being chosen. */}
       <View>
-        <Face
+        <CountdownFace
           testID="look-preview"
           skin={useSetting('skin')}
           periodSec={PERIOD_SEC['1D']}

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ACCENT_COLORS, TIMER_COLORS } from '../../core/settings';
 import type { AccentColor, TimerColor } from '../../core/settings';
-import { Glyph } from '../../icons';
+import { AppIcon } from '../../icons';
 import type { Messages } from '../../i18n/en';
 import { useApp, useIsLocked, useSetting } from '../../hooks/useApp';
 import { makePalette, RADIUS, SPACE, usePalette } from '../../theme';
 import { Section } from '../../ui/Section';
-import { Touch } from '../../ui/PressableBase';
+import { PressableBase } from '../../ui/PressableBase';
 
 const CHOICES = { timerColor: TIMER_COLORS, accentColor: ACCENT_COLORS };
 
@@ -40,7 +40,7 @@ export function ColorPicker({ setting }: { setting: keyof typeof CHOICES }): Rea
           const selected = color === current;
           const locked = isLocked({ kind: 'settings', patch });
           return (
-            <Touch
+            <PressableBase
               key={color}
               testID={`${setting}-${NAMES[color]}`}
               role="radio"
@@ -53,9 +53,9 @@ export function ColorPicker({ setting }: { setting: keyof typeof CHOICES }): Rea
               ]}
             >
               {(selected || locked) && (
-                <Glyph name={locked ? 'lock' : 'check'} color={MARK} size={16} />
+                <AppIcon name={locked ? 'lock' : 'check'} color={MARK} size={16} />
               )}
-            </Touch>
+            </PressableBase>
           );
         })}
       </View>

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { SKINS } from '../../core/settings';
 import { PERIOD_SEC } from '../../core/timeframes';
-import { Glyph } from '../../icons';
+import { AppIcon } from '../../icons';
 import { useApp, useIsLocked, useSetting } from '../../hooks/useApp';
 import { choiceColors, RADIUS, SPACE, usePalette } from '../../theme';
 import { Section } from '../../ui/Section';
-import { Touch } from '../../ui/PressableBase';
-import { Words } from '../../ui/AppText';
-import { Face } from '../../components/skins/CountdownFace';
+import { PressableBase } from '../../ui/PressableBase';
+import { AppText } from '../../ui/AppText';
+import { CountdownFace } from '../../components/skins/CountdownFace';
 
 const TILE_INSET = 2 * (SPACE.xs + 1);
 
@@ -30,7 +30,7 @@ export function SkinPicker({ width }: { width: number }): ReactElement {
           const selected = skin === current;
           const locked = isLocked({ kind: 'settings', patch: { skin } });
           return (
-            <Touch
+            <PressableBase
               key={skin}
               testID={`skin-${skin}`}
               role="radio"
@@ -39,7 +39,7 @@ export function SkinPicker({ width }: { width: number }): ReactElement {
               onPress={() => editSettings({ skin })}
               style={[styles.tile, choiceColors(palette, selected)]}
             >
-              <Face
+              <CountdownFace
                 cardProps={{ 'aria-hidden': true }}
                 skin={skin}
                 periodSec={PERIOD_SEC['1m']}
@@ -47,12 +47,12 @@ export function SkinPicker({ width }: { width: number }): ReactElement {
                 maxSize={30}
               />
               <View style={styles.caption}>
-                {locked && <Glyph name="lock" color={palette.faint} size={12} />}
-                <Words look="strong" tone={selected ? 'accent' : 'soft'} style={styles.name}>
+                {locked && <AppIcon name="lock" color={palette.faint} size={12} />}
+                <AppText variant="strong" tone={selected ? 'accent' : 'soft'} style={styles.name}>
                   {name}
-                </Words>
+                </AppText>
               </View>
-            </Touch>
+            </PressableBase>
           );
         })}
       </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Blank } from '../../ui/EmptyView';
+import { EmptyView } from '../../ui/EmptyView';
 import { Button } from '../../ui/Button';
 import type { ButtonProps } from '../../ui/Button';
 import { Page } from '../../ui/Page';
@@ -12,12 +12,12 @@ interface Props {
 }
 
 /** Stands in for the whole app when its data cannot be read or a screen has crashed. */
-export function TroubleScreen({ title, lines, action }: Props): ReactElement {
+export function ErrorScreen({ title, lines, action }: Props): ReactElement {
   return (
     <Page standalone>
-      <Blank glyph="warning" title={title} lines={lines}>
+      <EmptyView icon="warning" title={title} lines={lines}>
         <Button primary {...action} />
-      </Blank>
+      </EmptyView>
     </Page>
   );
 }

@@ -9,35 +9,35 @@ import { SPACE, TYPE, usePalette } from '../../theme';
 import { Card } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
 import type { RowProps } from '../../ui/Row';
-import { Touch } from '../../ui/PressableBase';
-import { Words } from '../../ui/AppText';
+import { PressableBase } from '../../ui/PressableBase';
+import { AppText } from '../../ui/AppText';
 import { useBellOn } from './Bell';
 import { ComingAlerts } from './ComingAlerts';
-import { useComingAlerts } from '../../hooks/useConfirmedAlerts';
-import { useMoment } from '../../hooks/useTimeFormatter';
+import { useConfirmedAlerts } from '../../hooks/useConfirmedAlerts';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 /** What can truthfully be said of the alerts now. */
 function useCoverage(): RowProps {
   const { t } = useTranslation();
   const { alerts, preferences } = useApp();
-  const moment = useMoment();
-  const coming = useComingAlerts();
+  const formatTime = useTimeFormatter();
+  const confirmed = useConfirmedAlerts();
   const { phase, cause } = useStore(alerts.sync.report);
   const permission = useStore(alerts.sync.permission);
   const bellOn = useBellOn();
   const settings = useStore(preferences.settings);
-  const inApp = useStore(preferences.configs).filter(
+  const inApp = useStore(preferences.timeframes).filter(
     (row) => row.enabled && ringsInApp(row.id, settings),
   );
 
   const failed = phase === 'failed';
   const trouble = failed ? [t('coverage.failed'), cause] : [];
   const pageNote = alerts.needsOpenPage && t('coverage.keepPageOpen');
-  const quiet: Omit<RowProps, 'title'> = { glyph: 'bellOff', glyphTone: failed ? 'bad' : 'faint' };
+  const quiet: Omit<RowProps, 'title'> = { icon: 'bellOff', iconTone: failed ? 'bad' : 'faint' };
   const ringing: Omit<RowProps, 'title'> = failed
-    ? { glyph: 'warning', glyphTone: 'bad' }
-    : { glyph: 'bellRing' };
-  const [next, last] = [coming[0], coming.at(-1)];
+    ? { icon: 'warning', iconTone: 'bad' }
+    : { icon: 'bellRing' };
+  const [next, last] = [confirmed[0], confirmed.at(-1)];
 
   if (!bellOn) {
     const reason = t(permission === 'granted' ? 'coverage.offByBell' : 'coverage.offByPermission');
@@ -46,9 +46,9 @@ function useCoverage(): RowProps {
   if (next && last) {
     return {
       ...ringing,
-      title: t('coverage.until', { time: moment(last.fireAt) }),
+      title: t('coverage.until', { time: formatTime(last.fireAt) }),
       lines: [
-        t('coverage.next', { timeframe: next.timeframeId, time: moment(next.fireAt) }),
+        t('coverage.next', { timeframe: next.timeframeId, time: formatTime(next.fireAt) }),
         inApp.length > 0 &&
           t('coverage.inApp', { timeframes: inApp.map((row) => row.id).join(', ') }),
         pageNote,
@@ -67,26 +67,26 @@ function ShortModeOffer(): ReactElement | null {
   const { t } = useTranslation();
   const { preferences, editSettings } = useApp();
   const { hairline } = usePalette();
-  const moment = useMoment();
-  const configs = useStore(preferences.configs);
+  const formatTime = useTimeFormatter();
+  const timeframes = useStore(preferences.timeframes);
   const settings = useStore(preferences.settings);
-  const nextAt = useComingAlerts()[0]?.fireAt;
+  const nextAt = useConfirmedAlerts()[0]?.fireAt;
   const reach = useMemo(
-    () => nextAt && shortModeReach(configs, settings, nextAt - 1),
-    [configs, settings, nextAt],
+    () => nextAt && shortModeReach(timeframes, settings, nextAt - 1),
+    [timeframes, settings, nextAt],
   );
   if (!reach) return null;
 
   return (
-    <Touch
+    <PressableBase
       testID="short-mode-offer"
       onPress={() => editSettings({ shortMode: true })}
       style={[styles.offer, { borderColor: hairline }]}
     >
-      <Words look="strong" tone="accent" style={styles.offerWords}>
-        {t('coverage.offer', { time: moment(reach) })}
-      </Words>
-    </Touch>
+      <AppText variant="strong" tone="accent" style={styles.offerWords}>
+        {t('coverage.offer', { time: formatTime(reach) })}
+      </AppText>
+    </PressableBase>
   );
 }
 

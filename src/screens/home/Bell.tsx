@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Glyph } from '../../icons';
+import { AppIcon } from '../../icons';
 import { useApp, useSetting, useStore } from '../../hooks/useApp';
 import { choiceColors, RADIUS, usePalette } from '../../theme';
-import { Touch } from '../../ui/PressableBase';
+import { PressableBase } from '../../ui/PressableBase';
 
 /** Whether candle alerts can ring. Without permission the stored choice waits, unlit. */
 export function useBellOn(): boolean {
@@ -26,7 +26,7 @@ export function Bell(): ReactElement {
   }
 
   return (
-    <Touch
+    <PressableBase
       testID="bell"
       role="switch"
       aria-label={t('home.bell')}
@@ -35,8 +35,8 @@ export function Bell(): ReactElement {
       onPress={toggle}
       style={[styles.bell, choiceColors(palette, on)]}
     >
-      <Glyph name={on ? 'bell' : 'bellOff'} color={on ? palette.accent : palette.soft} />
-    </Touch>
+      <AppIcon name={on ? 'bell' : 'bellOff'} color={on ? palette.accent : palette.soft} />
+    </PressableBase>
   );
 }
 

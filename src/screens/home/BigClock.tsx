@@ -9,8 +9,8 @@ import { dayLabel, zoneLabel } from '../../i18n/dates';
 import { useSetting, useTick, useTimeZone } from '../../hooks/useApp';
 import { SPACE, usePalette } from '../../theme';
 import { fitFigures } from '../../ui/MonoText';
-import { Words } from '../../ui/AppText';
-import { TickingFigures } from '../../components/TickingText';
+import { AppText } from '../../ui/AppText';
+import { TickingText } from '../../components/TickingText';
 
 interface ReadingProps {
   timeZone: string;
@@ -22,7 +22,7 @@ interface ReadingProps {
 export function ClockReading({ timeZone, format, ...figures }: ReadingProps): ReactElement {
   const { text } = usePalette();
   return (
-    <TickingFigures {...figures} color={text} read={(now) => formatClock(now, timeZone, format)} />
+    <TickingText {...figures} color={text} read={(now) => formatClock(now, timeZone, format)} />
   );
 }
 
@@ -32,9 +32,9 @@ export function BigClock({ width }: { width: number }): ReactElement {
   const today = useTick((now) => wallDay(now, timeZone));
   return (
     <View role="timer" style={styles.clock}>
-      <Words look="label" tone="faint" style={styles.caption}>
+      <AppText variant="label" tone="faint" style={styles.caption}>
         {zoneLabel(t, timeZone)} · {dayLabel(t, today * DAY_MS, 'UTC')}
-      </Words>
+      </AppText>
       <ClockReading
         testID="clock"
         timeZone={timeZone}

@@ -7,10 +7,10 @@ import { SPACE, usePalette } from '../../theme';
 import { Row } from '../../ui/Row';
 import type { RowProps } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { Words } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 import { pointLabel } from '../../i18n/pointLabel';
-import { useComingAlerts } from '../../hooks/useConfirmedAlerts';
-import { useMoment } from '../../hooks/useTimeFormatter';
+import { useConfirmedAlerts } from '../../hooks/useConfirmedAlerts';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 export function ComingAlerts({
   summary,
@@ -21,16 +21,16 @@ export function ComingAlerts({
 }): ReactElement {
   const { t } = useTranslation();
   const { hairline } = usePalette();
-  const coming = useComingAlerts();
-  const moment = useMoment();
+  const confirmed = useConfirmedAlerts();
+  const formatTime = useTimeFormatter();
   return (
     <Sheet testID="coming-alerts" title={t('coverage.listTitle')} onClose={onClose}>
       <Row {...summary} />
-      <Words look="note" tone="faint">
+      <AppText variant="note" tone="faint">
         {t('coverage.listBody', { size: WINDOW_SIZE })}
-      </Words>
+      </AppText>
       <View>
-        {coming.map(({ fireAt, timeframeId, offsetSec, sound, outranked }) => (
+        {confirmed.map(({ fireAt, timeframeId, offsetSec, sound, outranked }) => (
           <View
             key={fireAt}
             testID="coming-alert"
@@ -44,9 +44,9 @@ export function ComingAlerts({
                   t('coverage.outranked', { timeframes: outranked.join(', ') }),
               ]}
             >
-              <Words look="smallFigure" tone="soft" style={styles.time}>
-                {moment(fireAt)}
-              </Words>
+              <AppText variant="smallFigure" tone="soft" style={styles.time}>
+                {formatTime(fireAt)}
+              </AppText>
             </Row>
           </View>
         ))}

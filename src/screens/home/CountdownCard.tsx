@@ -5,14 +5,14 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { nextClose, secondsLeft } from '../../core/candles';
 import { splitDuration } from '../../core/format';
 import type { TimeframeConfig } from '../../core/timeframes';
-import { Glyph } from '../../icons';
+import { AppIcon } from '../../icons';
 import { useApp, useSetting, useTick } from '../../hooks/useApp';
 import { SPACE, TYPE, usePalette } from '../../theme';
-import { Words } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 import { useBellOn } from './Bell';
 import { pointLabel } from '../../i18n/pointLabel';
-import { Face } from '../../components/skins/CountdownFace';
-import { useMoment } from '../../hooks/useTimeFormatter';
+import { CountdownFace } from '../../components/skins/CountdownFace';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 const READ_ON_DEMAND = [{ name: 'activate' }];
 
@@ -26,10 +26,10 @@ interface Props {
 function AlertPoint({ label, on }: { label: string; on: boolean }): ReactElement {
   return (
     <View style={styles.pair}>
-      <Glyph name={on ? 'bell' : 'bellOff'} color={usePalette().faint} size={12} />
-      <Words look="note" tone="faint">
+      <AppIcon name={on ? 'bell' : 'bellOff'} color={usePalette().faint} size={12} />
+      <AppText variant="note" tone="faint">
         {label}
-      </Words>
+      </AppText>
     </View>
   );
 }
@@ -39,7 +39,7 @@ export function CountdownCard({ config, solo, ...size }: Props): ReactElement {
   const { ticker } = useApp();
   const { id, periodSec } = config;
   const closeAt = useTick((now) => nextClose(now, periodSec));
-  const time = useMoment()(closeAt);
+  const time = useTimeFormatter()(closeAt);
   const bellOn = useBellOn();
   const point = bellOn ? pointLabel(t, config.offsetSec) : t('home.alertOff');
 
@@ -49,7 +49,7 @@ export function CountdownCard({ config, solo, ...size }: Props): ReactElement {
   }
 
   return (
-    <Face
+    <CountdownFace
       {...size}
       solo={solo}
       skin={useSetting('skin')}
@@ -66,20 +66,24 @@ export function CountdownCard({ config, solo, ...size }: Props): ReactElement {
       }}
       above={
         <View style={[styles.head, solo && styles.roomy]}>
-          <Words look="figure" tone="soft" style={{ fontSize: solo ? TYPE.figure : TYPE.body }}>
+          <AppText
+            variant="figure"
+            tone="soft"
+            style={{ fontSize: solo ? TYPE.figure : TYPE.body }}
+          >
             {id}
-          </Words>
+          </AppText>
           <AlertPoint label={point} on={bellOn} />
         </View>
       }
       below={
         <View style={[styles.pair, styles.wrap, solo && styles.roomy]}>
-          <Words look={solo ? 'body' : 'note'} tone="faint">
+          <AppText variant={solo ? 'body' : 'note'} tone="faint">
             {t('home.closes')}
-          </Words>
-          <Words testID={`close-${id}`} look={solo ? 'figure' : 'smallFigure'} tone="soft">
+          </AppText>
+          <AppText testID={`close-${id}`} variant={solo ? 'figure' : 'smallFigure'} tone="soft">
             {time}
-          </Words>
+          </AppText>
         </View>
       }
     />

@@ -22,19 +22,19 @@ function columnsFor(count: number, width: number): number {
 }
 
 export function CountdownGrid({
-  configs,
+  timeframes,
   width,
 }: {
-  configs: TimeframeConfig[];
+  timeframes: TimeframeConfig[];
   width: number;
 }): ReactElement {
   const { height } = useWindowDimensions();
-  const columns = columnsFor(configs.length, width);
-  const rows = Array.from({ length: Math.ceil(configs.length / columns) }, (_, row) =>
-    configs.slice(row * columns, (row + 1) * columns),
+  const columns = columnsFor(timeframes.length, width);
+  const rows = Array.from({ length: Math.ceil(timeframes.length / columns) }, (_, row) =>
+    timeframes.slice(row * columns, (row + 1) * columns),
   );
   const cardWidth = (inRow: number): number => (width - (inRow - 1) * SPACE.sm) / inRow;
-  const solo = configs.length === 1;
+  const solo = timeframes.length === 1;
   const tallest = Math.min(MAX_SIZE_BY_ROWS[rows.length - 1] ?? 0, height * HEIGHT_SHARE);
   // Neighbours share one size, that of the longest reading in the narrowest card.
   const maxSize = solo

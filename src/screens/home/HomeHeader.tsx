@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_WIDTH, SPACE, usePalette } from '../../theme';
 import { useIsWide } from '../../ui/layout';
-import { Words } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 import { Bell } from './Bell';
 import { LiveChip } from './LiveChip';
 
@@ -24,9 +24,9 @@ export function HomeHeader(): ReactElement {
   return (
     <View testID="home-header" style={[styles.header, wide ? styles.wide : bar]}>
       {!wide && (
-        <Words look="mark" role="heading" maxFontSizeMultiplier={1.2} style={styles.wordmark}>
+        <AppText variant="mark" role="heading" maxFontSizeMultiplier={1.2} style={styles.wordmark}>
           {t('app.name')}
-        </Words>
+        </AppText>
       )}
       <LiveChip />
       <Bell />

@@ -16,7 +16,7 @@ import { TimeStopCard } from './TimeStopCard';
 import { useApp, useSetting, useStore } from '../../hooks/useApp';
 import { MAX_WIDTH } from '../../theme';
 import { Banner } from '../../ui/Banner';
-import { Blank } from '../../ui/EmptyView';
+import { EmptyView } from '../../ui/EmptyView';
 import { Button } from '../../ui/Button';
 import { useContentWidth } from '../../ui/layout';
 import { Page } from '../../ui/Page';
@@ -25,7 +25,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): Rea
   const { t } = useTranslation();
   const { alerts, editSettings, preferences, timeStop } = useApp();
   const width = useContentWidth(MAX_WIDTH.home);
-  const enabled = useStore(preferences.configs).filter((row) => row.enabled);
+  const enabled = useStore(preferences.timeframes).filter((row) => row.enabled);
   const soundBlocked = useStore(alerts.soundBlocked);
   const silentNoteSeen = useSetting('silentNoteSeen');
   const bellOn = useBellOn();
@@ -41,7 +41,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): Rea
       {soundBlocked && (bellOn || timing) && (
         <Banner
           testID="sound-banner"
-          glyph="muted"
+          icon="muted"
           title={t('home.soundBlocked')}
           lines={[t('home.soundBlockedBody')]}
           action={{ label: t('permission.ask'), onPress: () => alerts.preview('tick') }}
@@ -49,15 +49,15 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): Rea
       )}
       <BigClock width={width} />
       {enabled.length > 0 ? (
-        <CountdownGrid configs={enabled} width={width} />
+        <CountdownGrid timeframes={enabled} width={width} />
       ) : (
-        <Blank glyph="candles" title={t('home.emptyTitle')} lines={[t('home.emptyBody')]}>
+        <EmptyView icon="candles" title={t('home.emptyTitle')} lines={[t('home.emptyBody')]}>
           <Button
             primary
             label={t('home.emptyAction')}
             onPress={() => navigation.navigate('timeframes')}
           />
-        </Blank>
+        </EmptyView>
       )}
       {timing && timeStopCard}
       {enabled.length > 0 && <AlertCoverage />}
@@ -66,7 +66,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): Rea
       {!silentNoteSeen && (
         <Banner
           testID="silent-note"
-          glyph="vibrate"
+          icon="vibrate"
           title={t('settings.silentTitle')}
           lines={[t('settings.silentBody')]}
           action={{

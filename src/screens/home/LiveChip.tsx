@@ -7,8 +7,8 @@ import { liveChipState, liveMinutesLeft } from '../../core/liveStatus';
 import type { LiveChipState } from '../../core/liveStatus';
 import { useApp, useStore, useTick } from '../../hooks/useApp';
 import { choiceColors, RADIUS, SPACE, TYPE, usePalette } from '../../theme';
-import { Touch } from '../../ui/PressableBase';
-import { Words } from '../../ui/AppText';
+import { PressableBase } from '../../ui/PressableBase';
+import { AppText } from '../../ui/AppText';
 import type { Tone } from '../../ui/AppText';
 
 const DOT_TONES: Record<LiveChipState, Tone> = {
@@ -36,7 +36,7 @@ export function LiveChip(): ReactElement {
   const time = `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
 
   return (
-    <Touch
+    <PressableBase
       testID="live-chip"
       accessibilityHint={state === 'running' ? t('live.stopHint') : undefined}
       onPress={() => void live.press()}
@@ -46,19 +46,19 @@ export function LiveChip(): ReactElement {
         <View style={[styles.dot, { backgroundColor: palette[DOT_TONES[state]] }]} />
         <View style={styles.phrases}>
           {[`${t('live.name')} · `, t(`live.${state}`, { time })].map((phrase, place) => (
-            <Words
+            <AppText
               key={place}
               tone="soft"
-              look="note"
+              variant="note"
               maxFontSizeMultiplier={1.2}
               style={styles.words}
             >
               {phrase}
-            </Words>
+            </AppText>
           ))}
         </View>
       </View>
-    </Touch>
+    </PressableBase>
   );
 }
 

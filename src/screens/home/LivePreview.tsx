@@ -9,20 +9,20 @@ import { zoneLabel } from '../../i18n/dates';
 import { useApp, useTick, useTimeZone } from '../../hooks/useApp';
 import { SPACE, TYPE } from '../../theme';
 import { Card } from '../../ui/Card';
-import { Words } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 import { ClockReading } from './BigClock';
 import { useLiveState } from './LiveChip';
 import { useTimeLeft } from '../../components/skins/parts';
-import { useMoment } from '../../hooks/useTimeFormatter';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 function ComingClose({ id }: { id: TimeframeId }): ReactElement {
   const closeAt = useTick((now) => nextClose(now, PERIOD_SEC[id]));
   return (
     <View style={styles.line}>
-      <Words look="smallFigure" tone="soft">
-        {id} {useMoment()(closeAt)}
-      </Words>
-      <Words look="smallFigure">{useTimeLeft(PERIOD_SEC[id])}</Words>
+      <AppText variant="smallFigure" tone="soft">
+        {id} {useTimeFormatter()(closeAt)}
+      </AppText>
+      <AppText variant="smallFigure">{useTimeLeft(PERIOD_SEC[id])}</AppText>
     </View>
   );
 }
@@ -39,9 +39,9 @@ export function LivePreview(): ReactElement | null {
     <Card testID="live-preview">
       <View style={styles.line}>
         <View>
-          <Words look="label" tone="accent">
+          <AppText variant="label" tone="accent">
             {zoneLabel(t, timeZone)}
-          </Words>
+          </AppText>
           <ClockReading timeZone={timeZone} size={TYPE.heading} />
         </View>
         <View style={styles.closes}>
@@ -49,9 +49,9 @@ export function LivePreview(): ReactElement | null {
           <ComingClose id="1D" />
         </View>
       </View>
-      <Words look="note" tone="faint">
+      <AppText variant="note" tone="faint">
         {t('live.preview')}
-      </Words>
+      </AppText>
     </Card>
   );
 }

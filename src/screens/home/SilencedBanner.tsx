@@ -11,7 +11,7 @@ export function SilencedBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { alerts, timeStop } = useApp();
   const { permission, action } = usePermissionHelp();
-  const inUse = useStore(alerts.coming).map((alert) => alert.sound);
+  const inUse = useStore(alerts.confirmed).map((alert) => alert.sound);
   if (useStore(timeStop.timer).state === 'running') inUse.push(TIME_STOP_SOUND);
   const muted = useStore(alerts.silenced).filter((sound) => inUse.includes(sound));
   if (permission !== 'granted' || muted.length === 0) return null;
@@ -21,7 +21,7 @@ export function SilencedBanner(): ReactElement | null {
     <Banner
       urgent
       testID="silenced-banner"
-      glyph="muted"
+      icon="muted"
       title={t('permission.silencedTitle')}
       lines={[t('permission.silencedBody', { sounds })]}
       action={action}

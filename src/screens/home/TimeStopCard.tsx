@@ -7,7 +7,7 @@ import { useApp, useStore, useTimeZone } from '../../hooks/useApp';
 import { TYPE, usePalette } from '../../theme';
 import { Card } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
-import { TickingFigures } from '../../components/TickingText';
+import { TickingText } from '../../components/TickingText';
 
 interface TimeLeftProps {
   deadline: number;
@@ -17,7 +17,7 @@ interface TimeLeftProps {
 
 export function TimeStopLeft({ deadline, ...figures }: TimeLeftProps): ReactElement {
   const read = (now: number): string => formatRemaining(secondsUntil(deadline, now));
-  return <TickingFigures {...figures} color={usePalette().text} read={read} />;
+  return <TickingText {...figures} color={usePalette().text} read={read} />;
 }
 
 export function TimeStopCard({ onPress }: { onPress(): void }): ReactElement {
@@ -29,7 +29,7 @@ export function TimeStopCard({ onPress }: { onPress(): void }): ReactElement {
     <Card flush>
       <LinkRow
         testID="time-stop-card"
-        glyph="timer"
+        icon="timer"
         title={t('tab.timeStop')}
         lines={[running ? t('timeStop.exitAtTime', { time }) : t('timeStop.subtitle')]}
         onPress={onPress}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Face } from '../../components/skins/CountdownFace';
+import { CountdownFace } from '../../components/skins/CountdownFace';
 import { PERIOD_SEC } from '../../core/timeframes';
 import { useApp } from '../../hooks/useApp';
 import { MAX_WIDTH, SPACE } from '../../theme';
@@ -12,7 +12,7 @@ import { Card } from '../../ui/Card';
 import { useContentWidth } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
-import { Words } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,25 +29,25 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Page standalone>
-      <Words look="mark">{t('app.name')}</Words>
+      <AppText variant="mark">{t('app.name')}</AppText>
       <View style={styles.card}>
         {first ? (
           <View>
-            <Face skin="minimal" periodSec={PERIOD_SEC['1m']} width={width} maxSize={88} />
+            <CountdownFace skin="minimal" periodSec={PERIOD_SEC['1m']} width={width} maxSize={88} />
           </View>
         ) : (
           <Card>
-            <Row glyph="bellRing" title={t('alert.closesIn', { timeframe: '4H', seconds: 10 })} />
-            <Row glyph="bellRing" title={t('alert.closed', { timeframe: '1D' })} />
+            <Row icon="bellRing" title={t('alert.closesIn', { timeframe: '4H', seconds: 10 })} />
+            <Row icon="bellRing" title={t('alert.closed', { timeframe: '1D' })} />
           </Card>
         )}
-        <Words look="label" tone="accent">
+        <AppText variant="label" tone="accent">
           {t('onboarding.step', { step: first ? 1 : 2, steps: 2 })}
-        </Words>
-        <Words look="heading" role="heading">
+        </AppText>
+        <AppText variant="heading" role="heading">
           {t(`onboarding.${card}Title`)}
-        </Words>
-        <Words tone="soft">{t(`onboarding.${card}Body`)}</Words>
+        </AppText>
+        <AppText tone="soft">{t(`onboarding.${card}Body`)}</AppText>
       </View>
       <Button
         primary

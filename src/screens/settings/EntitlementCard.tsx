@@ -6,16 +6,16 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { RestoreButton } from '../../components/RestoreButton';
-import { useMoment } from '../../hooks/useTimeFormatter';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
-export function PlanCard(): ReactElement {
+export function EntitlementCard(): ReactElement {
   const { t } = useTranslation();
-  const { plan, upgrade } = useApp();
-  const { product, expiresAt } = useStore(plan.record);
-  const moment = useMoment();
+  const { entitlement, upgrade } = useApp();
+  const { product, expiresAt } = useStore(entitlement.record);
+  const formatTime = useTimeFormatter();
   const lifetime = product === 'lifetime';
   const timed = expiresAt
-    ? t('settings.planMonthly', { time: moment(expiresAt) })
+    ? t('settings.planMonthly', { time: formatTime(expiresAt) })
     : t('settings.planFree');
   return (
     <Card>

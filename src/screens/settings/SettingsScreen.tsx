@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertPointPicker } from '../../components/AlertPointPicker';
 import { usePermissionHelp } from '../../components/PermissionBanner';
-import { PlanCard } from './EntitlementCard';
+import { EntitlementCard } from './EntitlementCard';
 import { CLOCK_FORMATS } from '../../core/settings';
 import { ZONES } from '../../core/zones';
 import { useApp, useIsLocked, useStore } from '../../hooks/useApp';
@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactElement {
   const { alerts, editSettings, preferences } = useApp();
   const isLocked = useIsLocked();
   const settings = useStore(preferences.settings);
-  const main = useStore(preferences.configs).find((row) => row.id === settings.mainTimeframe);
+  const main = useStore(preferences.timeframes).find((row) => row.id === settings.mainTimeframe);
   const { permission, action, hint } = usePermissionHelp();
 
   return (
@@ -63,7 +63,7 @@ export function SettingsScreen(): ReactElement {
           />
         )}
         <Row
-          glyph="bell"
+          icon="bell"
           title={t('permission.title')}
           lines={[!!permission && t(`permission.${permission}`), hint]}
         />
@@ -74,9 +74,9 @@ export function SettingsScreen(): ReactElement {
           disabled={permission !== 'granted'}
           onPress={alerts.sendTest}
         />
-        <Row glyph="vibrate" title={t('settings.silentTitle')} lines={[t('settings.silentBody')]} />
+        <Row icon="vibrate" title={t('settings.silentTitle')} lines={[t('settings.silentBody')]} />
       </Card>
-      <PlanCard />
+      <EntitlementCard />
       <Card>
         <Row
           title={t('settings.language')}

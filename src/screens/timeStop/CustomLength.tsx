@@ -9,7 +9,7 @@ import { SPACE } from '../../theme';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
-import { Words } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 import { Wheel } from './Wheel';
 
 const WHEELS = [
@@ -41,9 +41,9 @@ export function CustomLength({ onStart }: { onStart(durationSec: number): void }
         </View>
       </Section>
       {fault && (
-        <Words role="alert" look="small" tone="bad">
+        <AppText role="alert" variant="small" tone="bad">
           {t(`timeStop.${fault}`)}
-        </Words>
+        </AppText>
       )}
       <Button
         primary

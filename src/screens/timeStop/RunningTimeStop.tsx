@@ -11,7 +11,7 @@ import { SPACE, usePalette } from '../../theme';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Ring } from '../../ui/Ring';
-import { Words } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 import { TimeStopLeft } from '../home/TimeStopCard';
 
 const RING_SIZE = 208;
@@ -33,12 +33,17 @@ export function RunningTimeStop({ timer }: { timer: TimeStop }): ReactElement {
         <RingLeft timer={timer} />
         <View style={[StyleSheet.absoluteFill, styles.centred]}>
           <TimeStopLeft testID="time-stop-left" deadline={timer.deadline} size={38} />
-          <Words look="note" tone="faint" maxFontSizeMultiplier={1.5}>
+          <AppText variant="note" tone="faint" maxFontSizeMultiplier={1.5}>
             {t('timeStop.exitAt')}
-          </Words>
-          <Words testID="time-stop-deadline" look="figure" tone="soft" maxFontSizeMultiplier={1.5}>
+          </AppText>
+          <AppText
+            testID="time-stop-deadline"
+            variant="figure"
+            tone="soft"
+            maxFontSizeMultiplier={1.5}
+          >
             {formatClock(timer.deadline, timeZone)}
-          </Words>
+          </AppText>
         </View>
       </View>
       <View style={styles.actions}>

@@ -15,18 +15,18 @@ import { Chip, ChipGrid } from '../../ui/Chips';
 import { Page } from '../../ui/Page';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
-import { Words } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 
 export function TimeStopScreen(): ReactElement {
   const { t } = useTranslation();
   const { alerts, timeStop } = useApp();
   const timer = useStore(timeStop.timer);
-  const { phase, assured, cause } = useStore(alerts.sync.report);
+  const { phase, confirmed, cause } = useStore(alerts.sync.report);
   const [replacementSec, setReplacementSec] = useState<number | null>(null);
   const running = timer.state === 'running';
   // With the timer over there is nothing to replace, and the question would hide "Exit".
   if (!running && replacementSec !== null) setReplacementSec(null);
-  const alertSet = assured.some(
+  const alertSet = confirmed.some(
     (alert) => alert.notificationId === timer.notificationId && alert.fireAt === timer.deadline,
   );
 
@@ -39,7 +39,7 @@ export function TimeStopScreen(): ReactElement {
       {running && phase === 'failed' && !alertSet && (
         <Banner
           urgent
-          glyph="warning"
+          icon="warning"
           title={t('timeStop.cannotNotify')}
           lines={[t('timeStop.notSet'), cause]}
         />
@@ -69,9 +69,9 @@ export function TimeStopScreen(): ReactElement {
       <CustomLength onStart={start} />
       {replacementSec !== null && (
         <Sheet title={t('timeStop.replaceTitle')} onClose={keepRunning}>
-          <Words tone="soft">
+          <AppText tone="soft">
             {t('timeStop.replaceBody', { length: formatRemaining(replacementSec) })}
-          </Words>
+          </AppText>
           <Button
             primary
             testID="time-stop-replace"

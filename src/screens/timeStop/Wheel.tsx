@@ -5,10 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { twoDigits } from '../../core/format';
 import { RADIUS, SPACE, TOUCH_MIN, TYPE, usePalette } from '../../theme';
-import { Figures } from '../../ui/MonoText';
+import { MonoText } from '../../ui/MonoText';
 import { keyProps } from '../../ui/keys';
-import { Touch } from '../../ui/PressableBase';
-import { Words } from '../../ui/AppText';
+import { PressableBase } from '../../ui/PressableBase';
+import { AppText } from '../../ui/AppText';
 import { createWheelInput } from './wheelInput';
 
 const DRAG_STARTS_AT = 6;
@@ -40,17 +40,17 @@ export function Wheel({ label, value, max, onChange, testID }: Props): ReactElem
   }
 
   const neighbour = (step: 1 | -1): ReactElement => (
-    <Touch
+    <PressableBase
       tabIndex={-1}
       aria-label={`${twoDigits(input.step(value, step))} ${label}`}
       // A browser also sends a click when a drag ends.
       onPress={() => input.dragged() || onChange(input.step(value, step))}
       style={styles.slot}
     >
-      <Figures size={TYPE.lead} color={palette.faint}>
+      <MonoText size={TYPE.lead} color={palette.faint}>
         {twoDigits(input.step(value, step))}
-      </Figures>
-    </Touch>
+      </MonoText>
+    </PressableBase>
   );
 
   return (
@@ -80,16 +80,16 @@ export function Wheel({ label, value, max, onChange, testID }: Props): ReactElem
               { backgroundColor: palette.tint, borderColor: palette.accent },
             ]}
           >
-            <Figures size={TYPE.heading} color={palette.text}>
+            <MonoText size={TYPE.heading} color={palette.text}>
               {twoDigits(value)}
-            </Figures>
+            </MonoText>
           </View>
           {neighbour(1)}
         </View>
       </GestureDetector>
-      <Words look="note" tone="faint" style={styles.unit}>
+      <AppText variant="note" tone="faint" style={styles.unit}>
         {label}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import type { Edit, TimeframePatch } from '../../core/tier';
 import { SOUNDS } from '../../core/timeframes';
 import type { TimeframeConfig } from '../../core/timeframes';
-import { Glyph } from '../../icons';
+import { AppIcon } from '../../icons';
 import { useApp, useIsLocked } from '../../hooks/useApp';
 import { SPACE, usePalette } from '../../theme';
 import { Card } from '../../ui/Card';
 import { Chip, ChipGrid } from '../../ui/Chips';
 import { Section } from '../../ui/Section';
 import { Toggle } from '../../ui/Toggle';
-import { Touch } from '../../ui/PressableBase';
-import { Words } from '../../ui/AppText';
+import { PressableBase } from '../../ui/PressableBase';
+import { AppText } from '../../ui/AppText';
 import { AlertPointPicker } from '../../components/AlertPointPicker';
 import { pointLabel } from '../../i18n/pointLabel';
 
@@ -37,16 +37,21 @@ export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
   return (
     <Card flush>
       <View style={styles.head}>
-        <Touch testID={`row-${id}`} aria-expanded={open} onPress={onPress} style={styles.opener}>
-          <Words look="figure" style={styles.id}>
+        <PressableBase
+          testID={`row-${id}`}
+          aria-expanded={open}
+          onPress={onPress}
+          style={styles.opener}
+        >
+          <AppText variant="figure" style={styles.id}>
             {id}
-          </Words>
-          <Words look="small" tone="faint" style={styles.summary}>
+          </AppText>
+          <AppText variant="small" tone="faint" style={styles.summary}>
             {summary}
-          </Words>
-          <Glyph name={open ? 'down' : 'right'} color={faint} size={14} />
-        </Touch>
-        {locked && <Glyph name="lock" color={faint} size={14} />}
+          </AppText>
+          <AppIcon name={open ? 'down' : 'right'} color={faint} size={14} />
+        </PressableBase>
+        {locked && <AppIcon name="lock" color={faint} size={14} />}
         <Toggle
           testID={`enable-${id}`}
           label={locked ? t('common.locked', { name }) : name}

@@ -12,7 +12,7 @@ import { ToggleRow } from '../../ui/ToggleRow';
 export function TimeframesScreen(): ReactElement {
   const { t } = useTranslation();
   const { editSettings, preferences } = useApp();
-  const configs = useStore(preferences.configs);
+  const timeframes = useStore(preferences.timeframes);
   const [openId, setOpenId] = useState<TimeframeId | null>(null);
   return (
     <Page title={t('tab.timeframes')} subtitle={t('timeframes.subtitle')}>
@@ -25,7 +25,7 @@ export function TimeframesScreen(): ReactElement {
           onChange={(shortMode) => editSettings({ shortMode })}
         />
       </Card>
-      {configs.map((config) => (
+      {timeframes.map((config) => (
         <TimeframeRow
           key={config.id}
           config={config}

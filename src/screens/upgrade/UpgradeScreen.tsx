@@ -10,7 +10,7 @@ import { usePalette } from '../../theme';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { Words } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 
 const BENEFITS = ['timeframes', 'sounds', 'looks'] as const;
 
@@ -26,7 +26,7 @@ export function UpgradeScreen({ lockedEdit }: { lockedEdit?: Edit }): ReactEleme
   return (
     <Sheet testID="upgrade-screen" title={t('upgrade.title')} onClose={upgrade.close}>
       {BENEFITS.map((benefit) => (
-        <Row key={benefit} glyph="check" title={t(`upgrade.${benefit}`)} />
+        <Row key={benefit} icon="check" title={t(`upgrade.${benefit}`)} />
       ))}
       <Toast />
       {waiting && (
@@ -58,9 +58,9 @@ export function UpgradeScreen({ lockedEdit }: { lockedEdit?: Edit }): ReactEleme
       )}
       <RestoreButton testID="upgrade-restore" />
       {upgrade.isDemo && (
-        <Words look="note" tone="faint">
+        <AppText variant="note" tone="faint">
           {t('upgrade.demo')}
-        </Words>
+        </AppText>
       )}
     </Sheet>
   );

@@ -13,7 +13,7 @@ import type { AlertSync } from './sync';
 import type { DeviceWatch } from '../deviceWatch';
 import { createInAppRinger } from './shortMode';
 import type { InAppRinger } from './shortMode';
-import type { Notices } from '../toasts';
+import type { Toasts } from '../toasts';
 import type { Preferences } from '../preferences';
 import { createRingGate } from './ringGate';
 import { createStore, derive } from '../store';
@@ -27,7 +27,7 @@ export interface Alerts {
   ringer: InAppRinger;
   needsOpenPage: boolean;
   /** The candle alerts that Home may promise: pending in the system, with no gap. */
-  coming: Readable<PlannedAlert[]>;
+  confirmed: Readable<PlannedAlert[]>;
   soundBlocked: Readable<boolean>;
   silenced: Readable<SoundName[]>;
   readSilenced(): Promise<void>;
@@ -45,10 +45,10 @@ export function createAlerts(
   preferences: Preferences,
   timeStop: Readable<TimeStop>,
   { language, clockJumps, checkClock }: DeviceWatch,
-  notices: Notices,
+  toasts: Toasts,
 ): Alerts {
   const { clock, scheduler, speaker } = services;
-  const { configs, settings } = preferences;
+  const { timeframes, settings } = preferences;
   const lanes = [timeStopLane(timeStop, clock), candleLane(preferences)];
   const sync = createAlertSync(services, lanes, checkClock);
   const gate = createRingGate(clock);
@@ -56,8 +56,8 @@ export function createAlerts(
   const silenced = createStore<SoundName[]>([]);
 
   // Only what shapes the window, so that a change of colour or zone withdraws no promise.
-  const windowShape = derive([configs, settings, language], () => {
-    const rows = configs.get().filter((row) => row.enabled);
+  const windowShape = derive([timeframes, settings, language], () => {
+    const rows = timeframes.get().filter((row) => row.enabled);
     const { alertsOn, shortMode } = settings.get();
     const points = rows.map(({ id, offsetSec, sound }) => [id, offsetSec, sound]);
     return [alertsOn, shortMode, language.get(), points].join();
@@ -72,11 +72,11 @@ export function createAlerts(
           .reverse()
           .slice(keepNewest),
       )
-      .catch(notices.faultOf('dismiss'));
+      .catch(toasts.errorHandler('dismiss'));
   }
 
   async function sendTest(): Promise<void> {
-    const main = configs.get().find((row) => row.id === settings.get().mainTimeframe);
+    const main = timeframes.get().find((row) => row.id === settings.get().mainTimeframe);
     const result = await scheduler.schedule({
       notificationId: TEST_ALERT_ID,
       fireAt: wholeSecond(clock.now()) + TEST_DELAY_SEC * 1000,
@@ -85,24 +85,25 @@ export function createAlerts(
       sound: main?.sound ?? DEFAULT_SOUND,
     });
     if (result === 'denied') throw new Error(t('coverage.offByPermission'));
-    notices.say(t('settings.testAlertSet', { seconds: TEST_DELAY_SEC }));
+    toasts.show(t('settings.testAlertSet', { seconds: TEST_DELAY_SEC }));
   }
 
   return {
     sync,
     ringer: createInAppRinger(services, preferences, sync.permission, gate),
     needsOpenPage: scheduler.needsOpenPage,
-    coming: derive([sync.report], () =>
+    confirmed: derive([sync.report], () =>
       sync.report
         .get()
-        .assured.filter((request) => isCandleAlertId(request.notificationId))
-        .flatMap((request) => alertAt(configs.get(), request.fireAt) ?? []),
+        .confirmed.filter((request) => isCandleAlertId(request.notificationId))
+        .flatMap((request) => alertAt(timeframes.get(), request.fireAt) ?? []),
     ),
     soundBlocked,
     silenced,
-    readSilenced: () => scheduler.silencedSounds().then(silenced.set, notices.faultOf('silenced')),
+    readSilenced: () =>
+      scheduler.silencedSounds().then(silenced.set, toasts.errorHandler('silenced')),
     connect(beforeRing) {
-      speaker.attach({ onBlockedChange: soundBlocked.set, onError: notices.faultOf('sound') });
+      speaker.attach({ onBlockedChange: soundBlocked.set, onError: toasts.errorHandler('sound') });
       scheduler.attach({
         shouldRing(alert) {
           beforeRing();
@@ -118,8 +119,8 @@ export function createAlerts(
       timeStop.subscribe(sync.run);
     },
     askPermission: () =>
-      scheduler.requestPermission().then(sync.run, notices.faultOf('permission')),
-    sendTest: () => sendTest().catch(notices.faultOf('testAlert')),
+      scheduler.requestPermission().then(sync.run, toasts.errorHandler('permission')),
+    sendTest: () => sendTest().catch(toasts.errorHandler('testAlert')),
     preview: (sound) => void speaker.preview(sound),
     clearDelivered,
   };

@@ -15,13 +15,13 @@ function titleOf({ timeframeId: timeframe, offsetSec: seconds }: PlannedAlert): 
   return t(seconds === 0 ? 'alert.closed' : 'alert.closesIn', { timeframe, seconds });
 }
 
-export function candleLane({ configs, settings }: Preferences): AlertLane {
+export function candleLane({ timeframes, settings }: Preferences): AlertLane {
   return {
     capacity: WINDOW_SIZE,
     owns: isCandleAlertId,
     wanted(afterMs, limit) {
       const titles: Partial<Record<TimeframeId, string>> = {};
-      return planAlerts(configs.get(), settings.get(), afterMs)
+      return planAlerts(timeframes.get(), settings.get(), afterMs)
         .slice(0, limit)
         .map((alert, index) => ({
           notificationId: candleAlertId(alert.fireAt),

@@ -15,7 +15,7 @@ export interface InAppRinger {
 
 export function createInAppRinger(
   { clock, speaker }: Services,
-  { configs, settings }: Preferences,
+  { timeframes, settings }: Preferences,
   permission: Readable<Permission | null>,
   mayRing: RingGate,
 ): InAppRinger {
@@ -27,7 +27,7 @@ export function createInAppRinger(
       if (permission.get() !== 'granted') return;
       const since = checkedUntil;
       checkedUntil = clock.now();
-      for (const due of inAppAlertsDue(configs.get(), settings.get(), since, checkedUntil)) {
+      for (const due of inAppAlertsDue(timeframes.get(), settings.get(), since, checkedUntil)) {
         const alert = { notificationId: candleAlertId(due.fireAt), fireAt: due.fireAt };
         if (mayRing(alert)) void speaker.ring(ringKey(alert), due.sound);
       }

@@ -17,7 +17,7 @@ const RECHECK_AFTER_MS = 1000;
 export interface SyncReport {
   phase: 'updating' | 'settled' | 'failed';
   /** The alerts that were read back as pending, with no gap before any of them in its lane. */
-  assured: AlertRequest[];
+  confirmed: AlertRequest[];
   cause?: string;
 }
 
@@ -34,7 +34,7 @@ export interface AlertSync {
   resubmit(): void;
 }
 
-const UPDATING: SyncReport = { phase: 'updating', assured: [] };
+const UPDATING: SyncReport = { phase: 'updating', confirmed: [] };
 
 /** Keeps the system's pending list equal to what the lanes want, one pass at a time. */
 export function createAlertSync(
@@ -90,18 +90,18 @@ export function createAlertSync(
     );
   }
 
-  function finish(phase: SyncReport['phase'], assured: AlertRequest[], nextAt: number): void {
+  function finish(phase: SyncReport['phase'], confirmed: AlertRequest[], nextAt: number): void {
     running = null;
     dueAt = nextAt;
     report.set({
       phase,
-      assured,
+      confirmed,
       cause: phase === 'failed' ? describeCause(lastError) : undefined,
     });
   }
 
-  function giveUp(assured: AlertRequest[]): void {
-    finish('failed', assured, clock.now() + RETRY_AFTER_MS);
+  function giveUp(confirmed: AlertRequest[]): void {
+    finish('failed', confirmed, clock.now() + RETRY_AFTER_MS);
   }
 
   // Every round starts from the system's own list, so the last one is the proof of those before it.
@@ -113,14 +113,14 @@ export function createAlertSync(
       // Between two ticks too, or a pass could vouch for alerts that a moved clock has spoiled.
       checkClock();
       const diffs = pending ? lanes.map((lane) => diff(lane, pending)) : null;
-      const assured = diffs?.flatMap((lane) => lane.assured) ?? report.get().assured;
+      const confirmed = diffs?.flatMap((lane) => lane.confirmed) ?? report.get().confirmed;
 
       if (diffs?.every(({ cancel, write }) => cancel.length + write.length === 0)) {
         if (requestsSeen !== requests) continue;
         const firstFireAt = Math.min(...diffs.map((lane) => lane.firstFireAt));
-        return finish('settled', assured, firstFireAt + RECHECK_AFTER_MS);
+        return finish('settled', confirmed, firstFireAt + RECHECK_AFTER_MS);
       }
-      if (attemptsLeft-- === 0) return giveUp(assured);
+      if (attemptsLeft-- === 0) return giveUp(confirmed);
       if (pending) await Promise.all(lanes.map((lane) => applyDiff(lane, pending)));
     }
   }

@@ -1,28 +1,28 @@
 import { entitlementFrom } from '../../core/entitlement';
 import type { Purchase } from '../../core/entitlement';
 import type { Services } from '../../services/Services';
-import type { Notices } from '../toasts';
+import type { Toasts } from '../toasts';
 import type { Preferences } from '../preferences';
-import type { PlanRecord } from '../persisted/schemas';
+import type { EntitlementRecord } from '../persisted/schemas';
 import type { Readable, Store } from '../store';
 
 /** The cached entitlement and its lapse. */
-export interface Plan {
-  record: Readable<PlanRecord>;
+export interface EntitlementStore {
+  record: Readable<EntitlementRecord>;
   /** Adds to what is cached; nothing but the end of a month takes Pro away. */
-  credit(purchases: Purchase[]): void;
+  addPurchases(purchases: Purchase[]): void;
   check(): Promise<void>;
   checkIfExpired(): void;
   dismissLapse(): void;
 }
 
-export function createPlan(
+export function createEntitlement(
   { billing, clock }: Services,
-  record: Store<PlanRecord>,
+  record: Store<EntitlementRecord>,
   preferences: Preferences,
-  notices: Notices,
-): Plan {
-  function credit(purchases: Purchase[]): void {
+  toasts: Toasts,
+): EntitlementStore {
+  function addPurchases(purchases: Purchase[]): void {
     const cached = record.get();
     const next = entitlementFrom([cached, ...purchases], clock.now());
     const lapseUnseen = next.tier === 'free' && (cached.tier === 'pro' || cached.lapseUnseen);
@@ -32,13 +32,13 @@ export function createPlan(
 
   // The store is asked first: it may know of a renewal, or of a purchase that ended after a kill.
   async function check(): Promise<void> {
-    const known = await billing.getEntitlement().catch(notices.faultOf('store'));
-    credit(known ? [known] : []);
+    const known = await billing.getEntitlement().catch(toasts.errorHandler('store'));
+    addPurchases(known ? [known] : []);
   }
 
   return {
     record,
-    credit,
+    addPurchases,
     check,
     checkIfExpired() {
       if (clock.now() >= (record.get().expiresAt ?? Infinity)) void check();

@@ -4,8 +4,8 @@ import type { TimeframeId } from '../../core/timeframes';
 import { t } from '../../i18n';
 import type { Product } from '../../services/billing/BillingService';
 import type { Services } from '../../services/Services';
-import type { Notices } from '../toasts';
-import type { Plan } from './entitlement';
+import type { Toasts } from '../toasts';
+import type { EntitlementStore } from './entitlement';
 import type { Preferences } from '../preferences';
 import { createStore } from '../store';
 import type { Readable } from '../store';
@@ -15,7 +15,7 @@ const STORE_TIMEOUT_MS = 15_000;
 export interface Upgrade {
   isDemo: boolean;
   /** Set while the Upgrade screen is open, with the locked edit that led there. */
-  visit: Readable<{ lockedEdit?: Edit } | null>;
+  sheet: Readable<{ lockedEdit?: Edit } | null>;
   products: Readable<Product[]>;
   waiting: Readable<boolean>;
   open(lockedEdit?: Edit): void;
@@ -28,65 +28,65 @@ export interface Upgrade {
 
 export function createUpgrade(
   { billing, clock }: Services,
-  plan: Plan,
+  entitlement: EntitlementStore,
   preferences: Preferences,
-  notices: Notices,
+  toasts: Toasts,
 ): Upgrade {
-  const visit = createStore<{ lockedEdit?: Edit } | null>(null);
+  const sheet = createStore<{ lockedEdit?: Edit } | null>(null);
   const products = createStore<Product[]>([]);
   const waiting = createStore(false);
 
   // The timeout ends the spinner, not the call: a late success still unlocks.
-  async function atStore(call: () => Promise<void>): Promise<void> {
+  async function withStoreTimeout(call: () => Promise<void>): Promise<void> {
     if (waiting.get()) return;
     waiting.set(true);
     let timedOut = false;
     const cancelTimeout = clock.setTimer(() => {
       timedOut = true;
       waiting.set(false);
-      notices.fault('storeTimeout');
+      toasts.showError('storeTimeout');
     }, STORE_TIMEOUT_MS);
-    await call().catch(notices.faultOf('store'));
+    await call().catch(toasts.errorHandler('store'));
     cancelTimeout();
     if (!timedOut) waiting.set(false);
   }
 
   function unlock(purchases: Purchase[]): void {
-    plan.credit(purchases);
-    const lockedEdit = visit.get()?.lockedEdit;
+    entitlement.addPurchases(purchases);
+    const lockedEdit = sheet.get()?.lockedEdit;
     if (lockedEdit) preferences.apply(lockedEdit);
-    visit.set(null);
-    notices.say(t('upgrade.unlocked'));
+    sheet.set(null);
+    toasts.show(t('upgrade.unlocked'));
   }
 
   const loadProducts = (): Promise<void> =>
-    atStore(async () => products.set(await billing.getProducts()));
+    withStoreTimeout(async () => products.set(await billing.getProducts()));
 
   return {
     isDemo: billing.isDemo,
-    visit,
+    sheet,
     products,
     waiting,
     open(lockedEdit) {
-      visit.set({ lockedEdit });
+      sheet.set({ lockedEdit });
       if (products.get().length === 0) void loadProducts();
     },
-    close: () => visit.set(null),
+    close: () => sheet.set(null),
     loadProducts,
     buy: (productId) =>
-      atStore(async () => {
+      withStoreTimeout(async () => {
         const purchase = await billing.purchase(productId);
         if (purchase !== 'cancelled') unlock([purchase]);
       }),
     restore: () =>
-      atStore(async () => {
+      withStoreTimeout(async () => {
         const purchases = await billing.restore();
         if (purchases.length > 0) unlock(purchases);
-        else notices.say(t('upgrade.nothingToRestore'));
+        else toasts.show(t('upgrade.nothingToRestore'));
       }),
     switchInstead(id) {
       preferences.switchTo(id);
-      visit.set(null);
+      sheet.set(null);
     },
   };
 }

@@ -4,12 +4,12 @@ import type { LiveContent } from '../../services/liveClock/LiveClock';
 import type { Services } from '../../services/Services';
 import type { DeviceWatch } from '../deviceWatch';
 import { liveContent } from './content';
-import type { Notices } from '../toasts';
+import type { Toasts } from '../toasts';
 import type { Preferences } from '../preferences';
 import { createStore, derive } from '../store';
 import type { Readable, Store } from '../store';
 
-export interface Live {
+export interface LiveClockStore {
   onLockScreen: boolean;
   activity: Readable<LiveActivity>;
   /** The system has refused to start an activity. */
@@ -22,20 +22,20 @@ export interface Live {
   press(): Promise<void>;
 }
 
-export function createLive(
+export function createLiveClockStore(
   { clock, device, liveClock }: Services,
   activity: Store<LiveActivity>,
   { settings, timeZone }: Preferences,
   { language, clockJumps }: DeviceWatch,
-  notices: Notices,
-): Live {
+  toasts: Toasts,
+): LiveClockStore {
   const refused = createStore(false);
   const format = derive([settings], () => settings.get().format);
   let queue = Promise.resolve();
 
   // In turn, so that a double tap or a refresh during a start cannot leave two activities.
   const inTurn = (job: () => Promise<void>) => (): Promise<void> =>
-    (queue = queue.then(job).catch(notices.faultOf('live')));
+    (queue = queue.then(job).catch(toasts.errorHandler('live')));
 
   const state = (): LiveChipState => liveChipState(activity.get(), refused.get(), clock.now());
   const content = (startedAt: number): LiveContent =>

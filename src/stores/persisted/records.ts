@@ -3,17 +3,17 @@ import type { Settings } from '../../core/settings';
 import type { TimeframeConfig } from '../../core/timeframes';
 import type { TimeStop } from '../../core/timeStop';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
-import type { Notices } from '../toasts';
+import type { Toasts } from '../toasts';
 import { createSavedStore } from './savedStore';
 import type { SavedStore } from './savedStore';
 import {
   LiveActivitySchema,
-  PlanSchema,
+  EntitlementSchema,
   SettingsSchema,
   TimeframesSchema,
   TimeStopSchema,
 } from './schemas';
-import type { PlanRecord } from './schemas';
+import type { EntitlementRecord } from './schemas';
 import { derive } from '../store';
 import type { Readable } from '../store';
 
@@ -22,19 +22,19 @@ export interface Records {
   settings: SavedStore<Settings>;
   timeframes: SavedStore<TimeframeConfig[]>;
   timeStop: SavedStore<TimeStop>;
-  plan: SavedStore<PlanRecord>;
+  entitlement: SavedStore<EntitlementRecord>;
   liveActivity: SavedStore<LiveActivity>;
   unsaved: Readable<boolean>;
   load(): Promise<void>;
   retrySaves(): void;
 }
 
-export function createRecords(storage: KeyValueStorage, notices: Notices): Records {
+export function createRecords(storage: KeyValueStorage, toasts: Toasts): Records {
   const stores = {
     settings: createSavedStore(storage, 'candle-close.settings', SettingsSchema),
     timeframes: createSavedStore(storage, 'candle-close.timeframes', TimeframesSchema),
     timeStop: createSavedStore(storage, 'candle-close.time-stop', TimeStopSchema),
-    plan: createSavedStore(storage, 'candle-close.entitlement', PlanSchema),
+    entitlement: createSavedStore(storage, 'candle-close.entitlement', EntitlementSchema),
     liveActivity: createSavedStore(storage, 'candle-close.live-activity', LiveActivitySchema),
   };
   const all = Object.values(stores);
@@ -42,12 +42,12 @@ export function createRecords(storage: KeyValueStorage, notices: Notices): Recor
 
   async function load(which: typeof all): Promise<void> {
     const results = await Promise.all(which.map((store) => store.load()));
-    if (results.includes('repaired')) notices.fault('repaired');
+    if (results.includes('repaired')) toasts.showError('repaired');
   }
 
   // Another tab's change is taken at once, so that this tab's next save builds on it.
   storage.onOutsideWrite?.((key) => {
-    load(all.filter((store) => store.key === key)).catch(notices.faultOf('loadTitle'));
+    load(all.filter((store) => store.key === key)).catch(toasts.errorHandler('loadTitle'));
   });
 
   return {

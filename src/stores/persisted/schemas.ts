@@ -25,7 +25,7 @@ import { ZONES } from '../../core/zones';
 
 type Schema<T> = v.GenericSchema<unknown, T>;
 
-export interface PlanRecord extends Entitlement {
+export interface EntitlementRecord extends Entitlement {
   /** The monthly plan has lapsed and the user has not yet dismissed the notice. */
   lapseUnseen: boolean;
 }
@@ -99,7 +99,7 @@ export const TimeStopSchema: Schema<TimeStop> = v.pipe(
   }),
 );
 
-export const PlanSchema = lenient<PlanRecord>(
+export const EntitlementSchema = lenient<EntitlementRecord>(
   { tier: 'free', product: null, expiresAt: null, lastCheckedAt: 0, lapseUnseen: false },
   {
     tier: v.picklist(['free', 'pro']),

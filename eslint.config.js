@@ -2,15 +2,21 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
+/** Each layer may import only those after it. */
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'stores', 'services', 'i18n'];
+const above = (folder) => LAYERS.slice(0, LAYERS.indexOf(folder));
+
 const ban = (folders, allowTypeImports = false) => ({
-  regex: `^[./]+/(${folders.join('|')})/`,
+  regex: `^(\\.\\./)+(${folders.join('|')})(/|$)`,
   allowTypeImports,
-  message: 'Imports run one way: screens, components, stores, service interfaces, core.',
+  message: `Imports run one way: ${LAYERS.join(', ')}, core.`,
 });
 
 /** Only App.tsx may choose a service; the rest of the app sees their types. */
 const SERVICE_CODE = ban(['services'], true);
+const UI = ban(['ui']);
 const OUTSIDE_CORE = { regex: '^(?!\\./)', message: 'core/ imports nothing but itself.' };
+const REACT = { regex: '^react(-native)?$', message: 'Stores reach React only through hooks/.' };
 
 const layer = (folder, ...patterns) => ({
   files: [`src/${folder}/**`],
@@ -29,12 +35,14 @@ module.exports = defineConfig([
     },
   },
   layer('core', OUTSIDE_CORE),
-  layer('i18n', ban(['services', 'stores', 'ui', 'components', 'screens'])),
-  layer('services', ban(['stores', 'ui', 'components', 'screens'])),
-  layer('stores', SERVICE_CODE, ban(['ui', 'components', 'screens'])),
-  layer('ui', ban(['core', 'services', 'stores', 'components', 'screens'])),
-  layer('components', SERVICE_CODE, ban(['screens'])),
-  layer('screens', SERVICE_CODE),
+  layer('i18n', ban(above('i18n')), UI),
+  layer('services', ban(above('services')), UI),
+  layer('stores', ban(above('stores')), UI, SERVICE_CODE, REACT),
+  layer('hooks', ban(above('hooks')), UI, SERVICE_CODE),
+  layer('ui', ban([...above('i18n'), 'core'])),
+  layer('components', ban(above('components')), SERVICE_CODE),
+  layer('screens', ban(above('screens')), SERVICE_CODE),
+  layer('navigation', SERVICE_CODE),
   {
     files: ['src/**'],
     ignores: ['src/services/clock/**'],

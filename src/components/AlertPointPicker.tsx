@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { OFFSETS_SEC } from '../core/timeframes';
 import type { TimeframeConfig } from '../core/timeframes';
 import { useApp } from '../hooks/useApp';
+import { pointLabel } from '../i18n/pointLabel';
 import { Chip, ChipGrid } from '../ui/Chips';
 import { Section } from '../ui/Section';
-import { pointLabel } from '../i18n/pointLabel';
 
 interface Props {
   label: string;

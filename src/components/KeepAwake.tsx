@@ -2,7 +2,9 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useContext } from 'react';
 import type { ReactElement } from 'react';
 
-import { ScreenFocusContext, useApp, useStore } from '../hooks/useApp';
+import { useApp } from '../hooks/useApp';
+import { useStore } from '../hooks/useStore';
+import { ScreenFocusContext } from '../hooks/useTick';
 
 function WakeLock(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

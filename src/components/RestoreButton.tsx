@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApp, useStore } from '../hooks/useApp';
+import { useApp } from '../hooks/useApp';
+import { useStore } from '../hooks/useStore';
 import { Button } from '../ui/Button';
 
 export function RestoreButton({ testID }: { testID: string }): ReactElement {

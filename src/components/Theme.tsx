@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useSetting } from '../hooks/useApp';
+import { useSetting } from '../hooks/usePreferences';
 import { makePalette, PaletteContext } from '../theme';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { MonoText } from '../ui/MonoText';
 import { useTickingText } from '../hooks/useTicking';
+import { MonoText } from '../ui/MonoText';
 
 interface Props {
   read(nowMs: number): string;

@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { useApp, useStore } from '../hooks/useApp';
+import { useApp } from '../hooks/useApp';
+import { useStore } from '../hooks/useStore';
 import { SPACE, usePalette } from '../theme';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';

@@ -1,5 +1,7 @@
 import type { PlannedAlert } from '../core/alertPlan';
-import { useApp, useStore, useTick } from './useApp';
+import { useApp } from './useApp';
+import { useStore } from './useStore';
+import { useTick } from './useTick';
 
 /** The confirmed alerts, less any that have rung since the system's list was last read. */
 export function useConfirmedAlerts(): PlannedAlert[] {

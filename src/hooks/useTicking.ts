@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import type { Text, View } from 'react-native';
 
-import { useTick } from './useApp';
+import { useTick } from './useTick';
 
 export type Percent = `${number}%`;
 

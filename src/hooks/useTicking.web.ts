@@ -1,7 +1,8 @@
 import { useContext, useLayoutEffect, useRef } from 'react';
 import type { Text, View } from 'react-native';
 
-import { ScreenFocusContext, useApp } from './useApp';
+import { useApp } from './useApp';
+import { ScreenFocusContext } from './useTick';
 import type { Percent, Ticking } from './useTicking';
 
 /** Writes each new value straight to the page, so that an ordinary second renders no component. */

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatClock } from '../core/format';
-import { useApp, useStore, useTimeZone } from '../hooks/useApp';
+import { useApp } from '../hooks/useApp';
+import { useTimeZone } from '../hooks/usePreferences';
+import { useStore } from '../hooks/useStore';
 import { MAX_WIDTH, RADIUS, SPACE, usePalette } from '../theme';
+import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { PressableBase } from '../ui/PressableBase';
-import { AppText } from '../ui/AppText';
 
 function ExitBanner({ deadline }: { deadline: number }): ReactElement {
   const { t } = useTranslation();

@@ -13,16 +13,18 @@ import {
 
 import { Theme } from '../components/Theme';
 import { Toast } from '../components/Toast';
+import { AppContext, useApp } from '../hooks/useApp';
+import { useSetting } from '../hooks/usePreferences';
+import { useStore } from '../hooks/useStore';
 import { i18n } from '../i18n';
-import { AppContext, useApp, useSetting, useStore } from '../hooks/useApp';
-import { describeCause } from '../stores/toasts';
+import { ErrorScreen } from '../screens/error/ErrorScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import type { App } from '../stores/startApp';
+import { describeCause } from '../stores/toasts';
 import { MAX_WIDTH, SPACE } from '../theme';
 import { ReducedMotionContext, useSystemReducedMotion } from '../ui/motion';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { Tabs } from './Tabs';
-import { ErrorScreen } from '../screens/error/ErrorScreen';
-import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 
 const ABOVE_TAB_BAR = 96;
 

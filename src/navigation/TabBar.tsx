@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { TabName } from '../hooks/useOpenTab';
 import { AppIcon } from '../icons';
 import { RADIUS, SPACE, TYPE, usePalette } from '../theme';
+import { AppText } from '../ui/AppText';
 import { useIsWide } from '../ui/layout';
 import { PressableBase } from '../ui/PressableBase';
-import { AppText } from '../ui/AppText';
 import { AppBanners } from './AppBanners';
 import { TAB_NAMES, TABS } from './tabList';
-import type { TabName } from './tabList';
 
 interface TabProps {
   name: TabName;

@@ -5,16 +5,16 @@ import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 
-import { TabBar } from './TabBar';
-import type { TabRoutes } from './tabList';
-import { ScreenFocusContext } from '../hooks/useApp';
-import { usePalette } from '../theme';
-import { useIsWide } from '../ui/layout';
+import type { TabRoutes } from '../hooks/useOpenTab';
+import { ScreenFocusContext } from '../hooks/useTick';
 import { AppearanceScreen } from '../screens/appearance/AppearanceScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimeframesScreen } from '../screens/timeframes/TimeframesScreen';
 import { TimeStopScreen } from '../screens/timeStop/TimeStopScreen';
+import { usePalette } from '../theme';
+import { useIsWide } from '../ui/layout';
+import { TabBar } from './TabBar';
 
 // Off by default on the web, where a hidden screen would stay in the layout and the tab order.
 enableScreens();

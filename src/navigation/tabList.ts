@@ -1,3 +1,4 @@
+import type { TabName } from '../hooks/useOpenTab';
 import type { IconName } from '../icons';
 
 export const TABS = {
@@ -6,8 +7,6 @@ export const TABS = {
   timeStop: { icon: 'timer', testID: 'tab-time-stop' },
   appearance: { icon: 'paints', testID: 'tab-appearance' },
   settings: { icon: 'cog', testID: 'tab-settings' },
-} satisfies Record<string, { icon: IconName; testID: string }>;
+} satisfies Record<TabName, { icon: IconName; testID: string }>;
 
-export type TabName = keyof typeof TABS;
-export type TabRoutes = Record<TabName, undefined>;
 export const TAB_NAMES = Object.keys(TABS) as TabName[];

@@ -1,11 +1,11 @@
 import type { Timers } from '../core/everySecond';
 import type { Settings } from '../core/settings';
 import {
-  timeframesForTier,
   keepOneTimeframe,
   needsPro,
   pickMain,
   settingsForTier,
+  timeframesForTier,
 } from '../core/tier';
 import type { Edit } from '../core/tier';
 import type { TimeframeConfig, TimeframeId } from '../core/timeframes';

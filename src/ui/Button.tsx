@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE, usePalette } from '../theme';
+import { AppText } from './AppText';
 import { ReducedMotionContext } from './motion';
 import { PressableBase } from './PressableBase';
-import { AppText } from './AppText';
 
 export interface ButtonProps {
   label: string;

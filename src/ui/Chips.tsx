@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppIcon } from '../icons';
 import { choiceColors, RADIUS, SPACE, TYPE, usePalette } from '../theme';
-import { PressableBase } from './PressableBase';
 import { AppText } from './AppText';
+import { PressableBase } from './PressableBase';
 
 const GAP = 6;
 

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppIcon } from '../icons';
 import { SPACE, usePalette } from '../theme';
+import { PressableBase } from './PressableBase';
 import { Row } from './Row';
 import type { RowProps } from './Row';
-import { PressableBase } from './PressableBase';
 
 interface Props extends RowProps {
   onPress(): void;

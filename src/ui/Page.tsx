@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_WIDTH, SPACE, usePalette } from '../theme';
-import { useIsWide } from './layout';
 import { AppText } from './AppText';
+import { useIsWide } from './layout';
 
 interface Props {
   title?: string;

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIcon } from '../icons';
 import { MAX_WIDTH, RADIUS, SCRIM, SPACE, usePalette } from '../theme';
-import { PressableBase } from './PressableBase';
 import { AppText } from './AppText';
+import { PressableBase } from './PressableBase';
 
 interface Props {
   title: string;

@@ -2,8 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useProgress } from '../../hooks/useCandle';
 import { usePalette } from '../../theme';
-import { Digits, Stage, useProgress } from './parts';
+import { Digits, Stage } from './parts';
 import type { SkinProps } from './parts';
 
 /** A fixed pattern that looks like a chart: where each body starts and ends, from the top. */

@@ -4,7 +4,8 @@ import type { ViewProps } from 'react-native';
 
 import { secondsLeft, warningLevel } from '../../core/candles';
 import type { Skin } from '../../core/settings';
-import { useSetting, useTick } from '../../hooks/useApp';
+import { useSetting } from '../../hooks/usePreferences';
+import { useTick } from '../../hooks/useTick';
 import { SPACE, usePalette, WARNING_COLORS } from '../../theme';
 import { Card } from '../../ui/Card';
 import { Theme } from '../Theme';

@@ -2,9 +2,10 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTimeLeft } from '../../hooks/useCandle';
 import { FLAP_COLORS, usePalette } from '../../theme';
 import { MonoText } from '../../ui/MonoText';
-import { ProgressBar, sizeFor, Stage, useTimeLeft } from './parts';
+import { ProgressBar, sizeFor, Stage } from './parts';
 import type { SkinProps } from './parts';
 
 /** The share of the width that is left for figures once each has its flap. */

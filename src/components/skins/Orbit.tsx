@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useProgress } from '../../hooks/useCandle';
 import { SPACE } from '../../theme';
 import { Ring } from '../../ui/Ring';
-import { centred, Digits, useProgress } from './parts';
+import { centred, Digits } from './parts';
 import type { SkinProps } from './parts';
 
 function Satellite({ periodSec, progressColor, size }: SkinProps & { size: number }): ReactElement {

@@ -3,14 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { stepsElapsed } from '../../core/candles';
 import { formatRemaining, timeLeft } from '../../core/format';
-import { useTick } from '../../hooks/useApp';
+import { PROGRESS_STEPS } from '../../hooks/useCandle';
+import { useTickingWidth } from '../../hooks/useTicking';
 import { RADIUS, SPACE, usePalette } from '../../theme';
 import { fitFigures } from '../../ui/MonoText';
-import { useTickingWidth } from '../../hooks/useTicking';
 import { TickingText } from '../TickingText';
-
-/** Fine enough to look continuous; a long candle's progress then redraws only now and then. */
-const PROGRESS_STEPS = 120;
 
 export interface DigitsProps {
   periodSec: number;
@@ -26,15 +23,6 @@ export interface SkinProps extends DigitsProps {
   progressColor: string;
   /** The card has the screen to itself. */
   solo?: boolean;
-}
-
-export function useTimeLeft(periodSec: number): string {
-  return useTick((now) => timeLeft(now, periodSec));
-}
-
-/** The share of the candle that has passed, in whole steps. */
-export function useProgress(periodSec: number, steps = PROGRESS_STEPS): number {
-  return useTick((now) => stepsElapsed(now, periodSec, steps)) / steps;
 }
 
 /** Sized for the candle's longest reading, so that the figures keep one size all through it. */

@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ColorPicker } from './ColorPicker';
-import { SkinPicker } from './SkinPicker';
 import { CountdownFace } from '../../components/skins/CountdownFace';
 import { PERIOD_SEC } from '../../core/timeframes';
-import { useApp, useSetting } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
+import { useSetting } from '../../hooks/usePreferences';
 import { MAX_WIDTH } from '../../theme';
 import { Card } from '../../ui/Card';
 import { useContentWidth } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { ToggleRow } from '../../ui/ToggleRow';
+import { ColorPicker } from './ColorPicker';
+import { SkinPicker } from './SkinPicker';
 
 export function AppearanceScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ACCENT_COLORS, TIMER_COLORS } from '../../core/settings';
 import type { AccentColor, TimerColor } from '../../core/settings';
-import { AppIcon } from '../../icons';
+import { useApp } from '../../hooks/useApp';
+import { useIsLocked, useSetting } from '../../hooks/usePreferences';
 import type { Messages } from '../../i18n/en';
-import { useApp, useIsLocked, useSetting } from '../../hooks/useApp';
+import { AppIcon } from '../../icons';
 import { makePalette, RADIUS, SPACE, usePalette } from '../../theme';
-import { Section } from '../../ui/Section';
 import { PressableBase } from '../../ui/PressableBase';
+import { Section } from '../../ui/Section';
 
 const CHOICES = { timerColor: TIMER_COLORS, accentColor: ACCENT_COLORS };
 

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CountdownFace } from '../../components/skins/CountdownFace';
 import { SKINS } from '../../core/settings';
 import { PERIOD_SEC } from '../../core/timeframes';
+import { useApp } from '../../hooks/useApp';
+import { useIsLocked, useSetting } from '../../hooks/usePreferences';
 import { AppIcon } from '../../icons';
-import { useApp, useIsLocked, useSetting } from '../../hooks/useApp';
 import { choiceColors, RADIUS, SPACE, usePalette } from '../../theme';
-import { Section } from '../../ui/Section';
-import { PressableBase } from '../../ui/PressableBase';
 import { AppText } from '../../ui/AppText';
-import { CountdownFace } from '../../components/skins/CountdownFace';
+import { PressableBase } from '../../ui/PressableBase';
+import { Section } from '../../ui/Section';
 
 const TILE_INSET = 2 * (SPACE.xs + 1);
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { EmptyView } from '../../ui/EmptyView';
 import { Button } from '../../ui/Button';
 import type { ButtonProps } from '../../ui/Button';
+import { EmptyView } from '../../ui/EmptyView';
 import { Page } from '../../ui/Page';
 
 interface Props {

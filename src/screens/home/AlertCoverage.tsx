@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ringsInApp, shortModeReach } from '../../core/alertPlan';
-import { useApp, useStore } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
+import { useBellOn } from '../../hooks/useBellOn';
+import { useConfirmedAlerts } from '../../hooks/useConfirmedAlerts';
+import { useStore } from '../../hooks/useStore';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { SPACE, TYPE, usePalette } from '../../theme';
+import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
-import type { RowProps } from '../../ui/Row';
 import { PressableBase } from '../../ui/PressableBase';
-import { AppText } from '../../ui/AppText';
-import { useBellOn } from './Bell';
+import type { RowProps } from '../../ui/Row';
 import { ComingAlerts } from './ComingAlerts';
-import { useConfirmedAlerts } from '../../hooks/useConfirmedAlerts';
-import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 /** What can truthfully be said of the alerts now. */
 function useCoverage(): RowProps {

@@ -2,16 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useApp } from '../../hooks/useApp';
+import { useBellOn } from '../../hooks/useBellOn';
+import { useStore } from '../../hooks/useStore';
 import { AppIcon } from '../../icons';
-import { useApp, useSetting, useStore } from '../../hooks/useApp';
 import { choiceColors, RADIUS, usePalette } from '../../theme';
 import { PressableBase } from '../../ui/PressableBase';
-
-/** Whether candle alerts can ring. Without permission the stored choice waits, unlit. */
-export function useBellOn(): boolean {
-  const permission = useStore(useApp().alerts.sync.permission) ?? 'granted';
-  return useSetting('alertsOn') && permission === 'granted';
-}
 
 export function Bell(): ReactElement {
   const { t } = useTranslation();

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TickingText } from '../../components/TickingText';
 import { formatClock } from '../../core/format';
 import type { ClockFormat } from '../../core/settings';
 import { DAY_MS, wallDay } from '../../core/zones';
+import { useSetting, useTimeZone } from '../../hooks/usePreferences';
+import { useTick } from '../../hooks/useTick';
 import { dayLabel, zoneLabel } from '../../i18n/dates';
-import { useSetting, useTick, useTimeZone } from '../../hooks/useApp';
 import { SPACE, usePalette } from '../../theme';
-import { fitFigures } from '../../ui/MonoText';
 import { AppText } from '../../ui/AppText';
-import { TickingText } from '../../components/TickingText';
+import { fitFigures } from '../../ui/MonoText';
 
 interface ReadingProps {
   timeZone: string;

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { WINDOW_SIZE } from '../../core/alertPlan';
+import { useConfirmedAlerts } from '../../hooks/useConfirmedAlerts';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { pointLabel } from '../../i18n/pointLabel';
 import { SPACE, usePalette } from '../../theme';
+import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/Row';
 import type { RowProps } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { AppText } from '../../ui/AppText';
-import { pointLabel } from '../../i18n/pointLabel';
-import { useConfirmedAlerts } from '../../hooks/useConfirmedAlerts';
-import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 export function ComingAlerts({
   summary,

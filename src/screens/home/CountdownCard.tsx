@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { CountdownFace } from '../../components/skins/CountdownFace';
 import { nextClose, secondsLeft } from '../../core/candles';
 import { splitDuration } from '../../core/format';
 import type { TimeframeConfig } from '../../core/timeframes';
+import { useApp } from '../../hooks/useApp';
+import { useBellOn } from '../../hooks/useBellOn';
+import { useSetting } from '../../hooks/usePreferences';
+import { useTick } from '../../hooks/useTick';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { pointLabel } from '../../i18n/pointLabel';
 import { AppIcon } from '../../icons';
-import { useApp, useSetting, useTick } from '../../hooks/useApp';
 import { SPACE, TYPE, usePalette } from '../../theme';
 import { AppText } from '../../ui/AppText';
-import { useBellOn } from './Bell';
-import { pointLabel } from '../../i18n/pointLabel';
-import { CountdownFace } from '../../components/skins/CountdownFace';
-import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 const READ_ON_DEMAND = [{ name: 'activate' }];
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { FACE_INSET } from '../../components/skins/CountdownFace';
 import type { TimeframeConfig } from '../../core/timeframes';
 import { SPACE } from '../../theme';
 import { fitFigures } from '../../ui/MonoText';
 import { CountdownCard } from './CountdownCard';
-import { FACE_INSET } from '../../components/skins/CountdownFace';
 
 const ROOMY_FROM = 700;
 const LONGEST_READING = '24:00:00'.length;

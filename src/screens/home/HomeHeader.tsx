@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_WIDTH, SPACE, usePalette } from '../../theme';
-import { useIsWide } from '../../ui/layout';
 import { AppText } from '../../ui/AppText';
+import { useIsWide } from '../../ui/layout';
 import { Bell } from './Bell';
 import { LiveChip } from './LiveChip';
 

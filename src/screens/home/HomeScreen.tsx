@@ -1,29 +1,31 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { KeepAwake } from '../../components/KeepAwake';
+import { PermissionBanner } from '../../components/PermissionBanner';
+import { useApp } from '../../hooks/useApp';
+import { useBellOn } from '../../hooks/useBellOn';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { useSetting } from '../../hooks/usePreferences';
+import { useStore } from '../../hooks/useStore';
+import { MAX_WIDTH } from '../../theme';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyView } from '../../ui/EmptyView';
+import { useContentWidth } from '../../ui/layout';
+import { Page } from '../../ui/Page';
 import { AlertCoverage } from './AlertCoverage';
-import { useBellOn } from './Bell';
 import { BigClock } from './BigClock';
 import { CountdownGrid } from './CountdownGrid';
 import { HomeHeader } from './HomeHeader';
-import { KeepAwake } from '../../components/KeepAwake';
 import { LivePreview } from './LivePreview';
-import { PermissionBanner } from '../../components/PermissionBanner';
 import { SilencedBanner } from './SilencedBanner';
-import type { TabRoutes } from '../../navigation/tabList';
 import { TimeStopCard } from './TimeStopCard';
-import { useApp, useSetting, useStore } from '../../hooks/useApp';
-import { MAX_WIDTH } from '../../theme';
-import { Banner } from '../../ui/Banner';
-import { EmptyView } from '../../ui/EmptyView';
-import { Button } from '../../ui/Button';
-import { useContentWidth } from '../../ui/layout';
-import { Page } from '../../ui/Page';
 
-export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): ReactElement {
+export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { alerts, editSettings, preferences, timeStop } = useApp();
+  const openTab = useOpenTab();
   const width = useContentWidth(MAX_WIDTH.home);
   const enabled = useStore(preferences.timeframes).filter((row) => row.enabled);
   const soundBlocked = useStore(alerts.soundBlocked);
@@ -31,7 +33,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): Rea
   const bellOn = useBellOn();
   // A running Time Stop comes straight after the cards, where seven of them still leave it in view.
   const timing = useStore(timeStop.timer).state === 'running';
-  const timeStopCard = <TimeStopCard onPress={() => navigation.navigate('timeStop')} />;
+  const timeStopCard = <TimeStopCard onPress={() => openTab('timeStop')} />;
 
   return (
     <Page header={<HomeHeader />} maxWidth={MAX_WIDTH.home}>
@@ -52,11 +54,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabRoutes>): Rea
         <CountdownGrid timeframes={enabled} width={width} />
       ) : (
         <EmptyView icon="candles" title={t('home.emptyTitle')} lines={[t('home.emptyBody')]}>
-          <Button
-            primary
-            label={t('home.emptyAction')}
-            onPress={() => navigation.navigate('timeframes')}
-          />
+          <Button primary label={t('home.emptyAction')} onPress={() => openTab('timeframes')} />
         </EmptyView>
       )}
       {timing && timeStopCard}

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { twoDigits } from '../../core/format';
-import { liveChipState, liveMinutesLeft } from '../../core/liveStatus';
+import { liveMinutesLeft } from '../../core/liveStatus';
 import type { LiveChipState } from '../../core/liveStatus';
-import { useApp, useStore, useTick } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
+import { useLiveState } from '../../hooks/useLiveState';
+import { useStore } from '../../hooks/useStore';
+import { useTick } from '../../hooks/useTick';
 import { choiceColors, RADIUS, SPACE, TYPE, usePalette } from '../../theme';
-import { PressableBase } from '../../ui/PressableBase';
 import { AppText } from '../../ui/AppText';
 import type { Tone } from '../../ui/AppText';
+import { PressableBase } from '../../ui/PressableBase';
 
 const DOT_TONES: Record<LiveChipState, Tone> = {
   off: 'faint',
@@ -18,13 +21,6 @@ const DOT_TONES: Record<LiveChipState, Tone> = {
   expired: 'bad',
   disabled: 'bad',
 };
-
-export function useLiveState(): LiveChipState {
-  const { live } = useApp();
-  const activity = useStore(live.activity);
-  const refused = useStore(live.refused);
-  return useTick((now) => liveChipState(activity, refused, now));
-}
 
 export function LiveChip(): ReactElement {
   const { t } = useTranslation();

@@ -5,15 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { nextClose } from '../../core/candles';
 import { PERIOD_SEC } from '../../core/timeframes';
 import type { TimeframeId } from '../../core/timeframes';
-import { zoneLabel } from '../../i18n/dates';
-import { useApp, useTick, useTimeZone } from '../../hooks/useApp';
-import { SPACE, TYPE } from '../../theme';
-import { Card } from '../../ui/Card';
-import { AppText } from '../../ui/AppText';
-import { ClockReading } from './BigClock';
-import { useLiveState } from './LiveChip';
-import { useTimeLeft } from '../../components/skins/parts';
+import { useApp } from '../../hooks/useApp';
+import { useTimeLeft } from '../../hooks/useCandle';
+import { useLiveState } from '../../hooks/useLiveState';
+import { useTimeZone } from '../../hooks/usePreferences';
+import { useTick } from '../../hooks/useTick';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { zoneLabel } from '../../i18n/dates';
+import { SPACE, TYPE } from '../../theme';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { ClockReading } from './BigClock';
 
 function ComingClose({ id }: { id: TimeframeId }): ReactElement {
   const closeAt = useTick((now) => nextClose(now, PERIOD_SEC[id]));

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TIME_STOP_SOUND } from '../../core/timeStop';
-import { useApp, useStore } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
+import { usePermissionHelp } from '../../hooks/usePermissionHelp';
+import { useStore } from '../../hooks/useStore';
 import { Banner } from '../../ui/Banner';
-import { usePermissionHelp } from '../../components/PermissionBanner';
 
 /** Notifications are allowed, but the system's settings mute a sound that a pending alert has. */
 export function SilencedBanner(): ReactElement | null {

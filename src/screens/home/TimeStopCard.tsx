@@ -1,24 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { secondsUntil } from '../../core/candles';
-import { formatClock, formatRemaining } from '../../core/format';
-import { useApp, useStore, useTimeZone } from '../../hooks/useApp';
-import { TYPE, usePalette } from '../../theme';
+import { TimeStopLeft } from '../../components/TimeStopLeft';
+import { formatClock } from '../../core/format';
+import { useApp } from '../../hooks/useApp';
+import { useTimeZone } from '../../hooks/usePreferences';
+import { useStore } from '../../hooks/useStore';
+import { TYPE } from '../../theme';
 import { Card } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
-import { TickingText } from '../../components/TickingText';
-
-interface TimeLeftProps {
-  deadline: number;
-  size: number;
-  testID?: string;
-}
-
-export function TimeStopLeft({ deadline, ...figures }: TimeLeftProps): ReactElement {
-  const read = (now: number): string => formatRemaining(secondsUntil(deadline, now));
-  return <TickingText {...figures} color={usePalette().text} read={read} />;
-}
 
 export function TimeStopCard({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation();

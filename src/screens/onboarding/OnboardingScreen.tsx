@@ -7,12 +7,12 @@ import { CountdownFace } from '../../components/skins/CountdownFace';
 import { PERIOD_SEC } from '../../core/timeframes';
 import { useApp } from '../../hooks/useApp';
 import { MAX_WIDTH, SPACE } from '../../theme';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useContentWidth } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
-import { AppText } from '../../ui/AppText';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApp, useStore } from '../../hooks/useApp';
+import { RestoreButton } from '../../components/RestoreButton';
+import { useApp } from '../../hooks/useApp';
+import { useStore } from '../../hooks/useStore';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
-import { RestoreButton } from '../../components/RestoreButton';
-import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
 export function EntitlementCard(): ReactElement {
   const { t } = useTranslation();

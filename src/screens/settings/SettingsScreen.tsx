@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlertPointPicker } from '../../components/AlertPointPicker';
-import { usePermissionHelp } from '../../components/PermissionBanner';
-import { EntitlementCard } from './EntitlementCard';
 import { CLOCK_FORMATS } from '../../core/settings';
 import { ZONES } from '../../core/zones';
-import { useApp, useIsLocked, useStore } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
+import { usePermissionHelp } from '../../hooks/usePermissionHelp';
+import { useIsLocked } from '../../hooks/usePreferences';
+import { useStore } from '../../hooks/useStore';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, ChipGrid } from '../../ui/Chips';
 import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
+import { EntitlementCard } from './EntitlementCard';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

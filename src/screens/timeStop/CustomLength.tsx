@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import type { DurationParts } from '../../core/format';
 import { durationFault, MAX_DURATION_SEC } from '../../core/timeStop';
 import { SPACE } from '../../theme';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
-import { AppText } from '../../ui/AppText';
 import { Wheel } from './Wheel';
 
 const WHEELS = [

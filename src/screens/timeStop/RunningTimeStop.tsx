@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TimeStopLeft } from '../../components/TimeStopLeft';
 import { secondsUntil } from '../../core/candles';
 import { formatClock } from '../../core/format';
 import { canExtend } from '../../core/timeStop';
 import type { TimeStop } from '../../core/timeStop';
-import { useApp, useTick, useTimeZone } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
+import { useTimeZone } from '../../hooks/usePreferences';
+import { useTick } from '../../hooks/useTick';
 import { SPACE, usePalette } from '../../theme';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Ring } from '../../ui/Ring';
-import { AppText } from '../../ui/AppText';
-import { TimeStopLeft } from '../home/TimeStopCard';
 
 const RING_SIZE = 208;
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CustomLength } from './CustomLength';
 import { PermissionBanner } from '../../components/PermissionBanner';
-import { RunningTimeStop } from './RunningTimeStop';
 import { formatRemaining } from '../../core/format';
 import { PRESETS_SEC } from '../../core/timeStop';
-import { useApp, useStore } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
+import { useStore } from '../../hooks/useStore';
+import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -15,7 +15,8 @@ import { Chip, ChipGrid } from '../../ui/Chips';
 import { Page } from '../../ui/Page';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
-import { AppText } from '../../ui/AppText';
+import { CustomLength } from './CustomLength';
+import { RunningTimeStop } from './RunningTimeStop';
 
 export function TimeStopScreen(): ReactElement {
   const { t } = useTranslation();

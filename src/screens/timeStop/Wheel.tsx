@@ -5,10 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { twoDigits } from '../../core/format';
 import { RADIUS, SPACE, TOUCH_MIN, TYPE, usePalette } from '../../theme';
-import { MonoText } from '../../ui/MonoText';
-import { keyProps } from '../../ui/keys';
-import { PressableBase } from '../../ui/PressableBase';
 import { AppText } from '../../ui/AppText';
+import { keyProps } from '../../ui/keys';
+import { MonoText } from '../../ui/MonoText';
+import { PressableBase } from '../../ui/PressableBase';
 import { createWheelInput } from './wheelInput';
 
 const DRAG_STARTS_AT = 6;

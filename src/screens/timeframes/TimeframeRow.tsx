@@ -2,20 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertPointPicker } from '../../components/AlertPointPicker';
 import type { Edit, TimeframePatch } from '../../core/tier';
 import { SOUNDS } from '../../core/timeframes';
 import type { TimeframeConfig } from '../../core/timeframes';
+import { useApp } from '../../hooks/useApp';
+import { useIsLocked } from '../../hooks/usePreferences';
+import { pointLabel } from '../../i18n/pointLabel';
 import { AppIcon } from '../../icons';
-import { useApp, useIsLocked } from '../../hooks/useApp';
 import { SPACE, usePalette } from '../../theme';
+import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Chip, ChipGrid } from '../../ui/Chips';
+import { PressableBase } from '../../ui/PressableBase';
 import { Section } from '../../ui/Section';
 import { Toggle } from '../../ui/Toggle';
-import { PressableBase } from '../../ui/PressableBase';
-import { AppText } from '../../ui/AppText';
-import { AlertPointPicker } from '../../components/AlertPointPicker';
-import { pointLabel } from '../../i18n/pointLabel';
 
 interface Props {
   config: TimeframeConfig;

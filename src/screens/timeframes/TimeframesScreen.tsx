@@ -2,12 +2,14 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TimeframeRow } from './TimeframeRow';
 import type { TimeframeId } from '../../core/timeframes';
-import { useApp, useSetting, useStore } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
+import { useSetting } from '../../hooks/usePreferences';
+import { useStore } from '../../hooks/useStore';
 import { Card } from '../../ui/Card';
 import { Page } from '../../ui/Page';
 import { ToggleRow } from '../../ui/ToggleRow';
+import { TimeframeRow } from './TimeframeRow';
 
 export function TimeframesScreen(): ReactElement {
   const { t } = useTranslation();

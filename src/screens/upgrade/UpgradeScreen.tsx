@@ -5,12 +5,13 @@ import { ActivityIndicator } from 'react-native';
 import { RestoreButton } from '../../components/RestoreButton';
 import { Toast } from '../../components/Toast';
 import type { Edit } from '../../core/tier';
-import { useApp, useStore } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
+import { useStore } from '../../hooks/useStore';
 import { usePalette } from '../../theme';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { AppText } from '../../ui/AppText';
 
 const BENEFITS = ['timeframes', 'sounds', 'looks'] as const;
 

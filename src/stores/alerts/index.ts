@@ -7,17 +7,17 @@ import type { SoundName } from '../../core/timeframes';
 import type { TimeStop } from '../../core/timeStop';
 import { t } from '../../i18n';
 import type { Services } from '../../services/Services';
-import { candleLane, timeStopLane } from './lanes';
-import { createAlertSync } from './sync';
-import type { AlertSync } from './sync';
 import type { DeviceWatch } from '../deviceWatch';
-import { createInAppRinger } from './shortMode';
-import type { InAppRinger } from './shortMode';
-import type { Toasts } from '../toasts';
 import type { Preferences } from '../preferences';
-import { createRingGate } from './ringGate';
 import { createStore, derive } from '../store';
 import type { Readable } from '../store';
+import type { Toasts } from '../toasts';
+import { candleLane, timeStopLane } from './lanes';
+import { createRingGate } from './ringGate';
+import { createInAppRinger } from './shortMode';
+import type { InAppRinger } from './shortMode';
+import { createAlertSync } from './sync';
+import type { AlertSync } from './sync';
 
 /** Time enough to lock the phone and see the alert arrive there. */
 const TEST_DELAY_SEC = 5;

@@ -3,8 +3,8 @@ import { candleAlertId, ringKey } from '../../core/alertRequest';
 import type { Permission } from '../../services/scheduler/AlertScheduler';
 import type { Services } from '../../services/Services';
 import type { Preferences } from '../preferences';
-import type { RingGate } from './ringGate';
 import type { Readable } from '../store';
+import type { RingGate } from './ringGate';
 
 /** Short mode's route: 1m and 5m ring from the ticker and never reach the system. */
 export interface InAppRinger {

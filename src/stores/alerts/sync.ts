@@ -3,9 +3,9 @@ import type { AlertLane, LaneDiff } from '../../core/alertDiff';
 import type { AlertRequest } from '../../core/alertRequest';
 import type { Permission } from '../../services/scheduler/AlertScheduler';
 import type { Services } from '../../services/Services';
-import { describeCause } from '../toasts';
 import { createStore } from '../store';
 import type { Readable } from '../store';
+import { describeCause } from '../toasts';
 
 /** Tries in a row before a pass gives up. A background launch gets no later one. */
 const ATTEMPTS = 3;

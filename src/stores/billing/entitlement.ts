@@ -1,10 +1,10 @@
 import { entitlementFrom } from '../../core/entitlement';
 import type { Purchase } from '../../core/entitlement';
 import type { Services } from '../../services/Services';
-import type { Toasts } from '../toasts';
-import type { Preferences } from '../preferences';
 import type { EntitlementRecord } from '../persisted/schemas';
+import type { Preferences } from '../preferences';
 import type { Readable, Store } from '../store';
+import type { Toasts } from '../toasts';
 
 /** The cached entitlement and its lapse. */
 export interface EntitlementStore {

@@ -4,11 +4,11 @@ import type { TimeframeId } from '../../core/timeframes';
 import { t } from '../../i18n';
 import type { Product } from '../../services/billing/BillingService';
 import type { Services } from '../../services/Services';
-import type { Toasts } from '../toasts';
-import type { EntitlementStore } from './entitlement';
 import type { Preferences } from '../preferences';
 import { createStore } from '../store';
 import type { Readable } from '../store';
+import type { Toasts } from '../toasts';
+import type { EntitlementStore } from './entitlement';
 
 const STORE_TIMEOUT_MS = 15_000;
 

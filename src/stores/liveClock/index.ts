@@ -3,11 +3,11 @@ import type { LiveActivity, LiveChipState } from '../../core/liveStatus';
 import type { LiveContent } from '../../services/liveClock/LiveClock';
 import type { Services } from '../../services/Services';
 import type { DeviceWatch } from '../deviceWatch';
-import { liveContent } from './content';
-import type { Toasts } from '../toasts';
 import type { Preferences } from '../preferences';
 import { createStore, derive } from '../store';
 import type { Readable, Store } from '../store';
+import type { Toasts } from '../toasts';
+import { liveContent } from './content';
 
 export interface LiveClockStore {
   onLockScreen: boolean;

@@ -3,19 +3,19 @@ import type { Settings } from '../../core/settings';
 import type { TimeframeConfig } from '../../core/timeframes';
 import type { TimeStop } from '../../core/timeStop';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
+import { derive } from '../store';
+import type { Readable } from '../store';
 import type { Toasts } from '../toasts';
 import { createSavedStore } from './savedStore';
 import type { SavedStore } from './savedStore';
 import {
-  LiveActivitySchema,
   EntitlementSchema,
+  LiveActivitySchema,
   SettingsSchema,
   TimeframesSchema,
   TimeStopSchema,
 } from './schemas';
 import type { EntitlementRecord } from './schemas';
-import { derive } from '../store';
-import type { Readable } from '../store';
 
 /** All that the app stores. */
 export interface Records {

@@ -1,0 +1,45 @@
+export const common = {
+  app: {
+    name: 'Candle Close',
+    footer: 'UTC candles · Not investment advice',
+    tabTitle: '{{time}} · {{timeframe}} · Candle Close',
+  },
+  common: {
+    cancel: 'Cancel',
+    close: 'Close',
+    dismiss: 'Dismiss',
+    gotIt: 'Got it',
+    retry: 'Try again',
+    locked: '{{name}}, needs Pro',
+  },
+  tab: {
+    home: 'Home',
+    timeframes: 'Timeframes',
+    timeStop: 'Time Stop',
+    appearance: 'Appearance',
+    settings: 'Settings',
+  },
+  date: {
+    weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
+    months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+    day: '{{weekday}} {{day}} {{month}}',
+    thisWeek: '{{weekday}} {{time}}',
+    later: '{{weekday}} {{time}}, {{day}} {{month}}',
+  },
+  zone: {
+    device: 'Device',
+    utc: 'UTC',
+    seoul: 'Seoul',
+    tokyo: 'Tokyo',
+    singapore: 'Singapore',
+    london: 'London',
+    new_york: 'New York',
+  },
+  sound: { tick: 'Tick', bell: 'Bell', pulse: 'Pulse', wood: 'Wood' },
+  point: {
+    atClose: 'At close',
+    before: '{{seconds}} s before',
+    chipClose: 'Close',
+    chipBefore: '{{seconds}}s',
+  },
+};

@@ -1,0 +1,25 @@
+export const home = {
+  home: {
+    bell: 'Candle alerts',
+    closes: 'Closes',
+    card: '{{timeframe}} candle, closes at {{time}}. {{point}}.',
+    cardHint: 'Activate to hear the time left',
+    timeLeft: '{{hours}} h {{minutes}} min {{seconds}} s left',
+    alertOff: 'No alert',
+    emptyTitle: 'No timeframe is on',
+    emptyBody: 'Turn one on to see its countdown and get its alerts.',
+    emptyAction: 'Choose a timeframe',
+    soundBlocked: 'Tap to allow sound',
+    soundBlockedBody: 'The browser plays no sound until you touch the page.',
+  },
+  live: {
+    name: 'Live clock',
+    off: 'tap to start',
+    running: 'running',
+    expiring: 'expires in {{time}}',
+    expired: 'tap to restart',
+    disabled: 'disabled in system settings',
+    stopHint: 'Stops the live clock',
+    preview: 'Preview. The lock screen shows this only in the iPhone app.',
+  },
+};

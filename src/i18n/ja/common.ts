@@ -1,0 +1,45 @@
+export const common = {
+  app: {
+    name: 'Candle Close',
+    footer: 'UTC基準の足 · 投資助言ではありません',
+    tabTitle: '{{time}} · {{timeframe}} · Candle Close',
+  },
+  common: {
+    cancel: 'キャンセル',
+    close: '閉じる',
+    dismiss: '閉じる',
+    gotIt: 'OK',
+    retry: '再試行',
+    locked: '{{name}}、Proが必要',
+  },
+  tab: {
+    home: 'ホーム',
+    timeframes: '時間足',
+    timeStop: '時間制限',
+    appearance: '外観',
+    settings: '設定',
+  },
+  date: {
+    weekdays: '日 月 火 水 木 金 土',
+    months: '1月 2月 3月 4月 5月 6月 7月 8月 9月 10月 11月 12月',
+    day: '{{month}}{{day}}日 ({{weekday}})',
+    thisWeek: '{{weekday}} {{time}}',
+    later: '{{month}}{{day}}日 ({{weekday}}) {{time}}',
+  },
+  zone: {
+    device: '端末',
+    utc: 'UTC',
+    seoul: 'ソウル',
+    tokyo: '東京',
+    singapore: 'シンガポール',
+    london: 'ロンドン',
+    new_york: 'ニューヨーク',
+  },
+  sound: { tick: 'ティック', bell: 'ベル', pulse: 'パルス', wood: 'ウッド' },
+  point: {
+    atClose: '確定時',
+    before: '{{seconds}}秒前',
+    chipClose: '確定',
+    chipBefore: '{{seconds}}秒',
+  },
+};

@@ -1,0 +1,25 @@
+export const home = {
+  home: {
+    bell: '足の通知',
+    closes: '確定',
+    card: '{{timeframe}}の足、{{time}}に確定。{{point}}。',
+    cardHint: '実行すると残り時間を読み上げます',
+    timeLeft: '残り{{hours}}時間{{minutes}}分{{seconds}}秒',
+    alertOff: '通知なし',
+    emptyTitle: 'オンの時間足がありません',
+    emptyBody: '時間足をオンにすると、カウントダウンと通知が始まります。',
+    emptyAction: '時間足を選ぶ',
+    soundBlocked: 'タップして音を許可',
+    soundBlockedBody: 'ページに触れるまで、ブラウザは音を鳴らしません。',
+  },
+  live: {
+    name: 'ライブ時計',
+    off: 'タップして開始',
+    running: '動作中',
+    expiring: 'あと{{time}}で終了',
+    expired: 'タップして再開',
+    disabled: 'システム設定で無効',
+    stopHint: 'ライブ時計を止めます',
+    preview: 'プレビューです。ロック画面に表示されるのはiPhoneアプリだけです。',
+  },
+};

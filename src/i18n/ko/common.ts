@@ -1,0 +1,45 @@
+export const common = {
+  app: {
+    name: 'Candle Close',
+    footer: 'UTC 기준 캔들 · 투자 조언이 아닙니다',
+    tabTitle: '{{time}} · {{timeframe}} · Candle Close',
+  },
+  common: {
+    cancel: '취소',
+    close: '닫기',
+    dismiss: '닫기',
+    gotIt: '확인',
+    retry: '다시 시도',
+    locked: '{{name}}, Pro 필요',
+  },
+  tab: {
+    home: '홈',
+    timeframes: '타임프레임',
+    timeStop: '타임 스톱',
+    appearance: '화면',
+    settings: '설정',
+  },
+  date: {
+    weekdays: '일 월 화 수 목 금 토',
+    months: '1월 2월 3월 4월 5월 6월 7월 8월 9월 10월 11월 12월',
+    day: '{{month}} {{day}}일 ({{weekday}})',
+    thisWeek: '{{weekday}} {{time}}',
+    later: '{{month}} {{day}}일 ({{weekday}}) {{time}}',
+  },
+  zone: {
+    device: '기기',
+    utc: 'UTC',
+    seoul: '서울',
+    tokyo: '도쿄',
+    singapore: '싱가포르',
+    london: '런던',
+    new_york: '뉴욕',
+  },
+  sound: { tick: '틱', bell: '벨', pulse: '펄스', wood: '우드' },
+  point: {
+    atClose: '마감 시',
+    before: '{{seconds}}초 전',
+    chipClose: '마감',
+    chipBefore: '{{seconds}}초',
+  },
+};

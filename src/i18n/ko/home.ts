@@ -1,0 +1,25 @@
+export const home = {
+  home: {
+    bell: '캔들 알림',
+    closes: '마감',
+    card: '{{timeframe}} 캔들, {{time}} 마감. {{point}}.',
+    cardHint: '실행하면 남은 시간을 읽어 줍니다',
+    timeLeft: '{{hours}}시간 {{minutes}}분 {{seconds}}초 남음',
+    alertOff: '알림 없음',
+    emptyTitle: '켜진 타임프레임이 없습니다',
+    emptyBody: '타임프레임을 켜면 카운트다운과 알림이 시작됩니다.',
+    emptyAction: '타임프레임 선택',
+    soundBlocked: '눌러서 소리 허용',
+    soundBlockedBody: '페이지를 누르기 전에는 브라우저가 소리를 내지 않습니다.',
+  },
+  live: {
+    name: '라이브 시계',
+    off: '눌러서 시작',
+    running: '실행 중',
+    expiring: '{{time}} 뒤 만료',
+    expired: '눌러서 다시 시작',
+    disabled: '시스템 설정에서 꺼짐',
+    stopHint: '라이브 시계를 멈춥니다',
+    preview: '미리보기입니다. 잠금 화면 표시는 iPhone 앱에서만 됩니다.',
+  },
+};

@@ -84,7 +84,7 @@ for (const locale of ['en-US', 'ja-JP']) {
       await app.id('onboarding-next').waitFor();
       await tour(app, async () => {
         expect(await app.page.evaluate(findLayoutFaults)).toEqual([]);
-        // AppText grow with a phone's text size; the fitted figures and the two bars hardly do.
+        // Words grow with a phone's text size; the fitted figures and the two bars hardly do.
         const large = await app.page.addStyleTag({
           content:
             '[role=main] [dir=auto]:not([style*=line-height], [data-testid=home-header] *), [role=dialog] [dir=auto] { zoom: 2 }',

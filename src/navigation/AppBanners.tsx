@@ -47,7 +47,8 @@ export function AppBanners(): ReactElement | null {
   const { page } = usePalette();
   const { state, deadline } = useStore(app.timeStop.timer);
   const { lapseUnseen } = useStore(app.entitlement.record);
-  const unsaved = useStore(app.unsaved);
+  const saveError = useStore(app.saveError);
+  const unsaved = saveError !== null;
   if (state !== 'done' && !lapseUnseen && !unsaved) return null;
 
   return (
@@ -60,7 +61,7 @@ export function AppBanners(): ReactElement | null {
             testID="unsaved-banner"
             icon="warning"
             title={t('fault.unsavedTitle')}
-            lines={[t('fault.unsavedBody')]}
+            lines={[t('fault.unsavedBody'), saveError]}
             action={{ label: t('common.retry'), onPress: app.retrySaves }}
           />
         )}

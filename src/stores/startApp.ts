@@ -28,7 +28,7 @@ export interface App {
   loading: Readable<Loading>;
   foreground: Readable<boolean>;
   ticker: Readable<number>;
-  unsaved: Readable<boolean>;
+  saveError: Readable<string | null>;
   alerts: Alerts;
   live: LiveClockStore;
   toasts: Toasts;
@@ -130,7 +130,7 @@ export function startApp(services: Services): App {
     loading,
     foreground,
     ticker,
-    unsaved: records.unsaved,
+    saveError: records.saveError,
     alerts,
     live,
     toasts,

@@ -17,7 +17,7 @@ test('a failed save is shown until it has been made good', async () => {
   const user = await openScreens();
   user.phone.diskFails = (call) => call === 'write';
   await user.press('bell');
-  expect(byId('unsaved-banner')).toBeOnTheScreen();
+  expect(byId('unsaved-banner')).toHaveTextContent(/not saved.*disk write failed/);
   user.phone.diskFails = () => false;
   await user.pressText('Try again');
   expect(maybe('unsaved-banner')).toBeNull();

@@ -68,16 +68,23 @@ test('a damaged field falls back alone, the user is told once, and a copy is kep
       .map((row) => (row.id === '15m' ? { ...row, offsetSec: 0 } : row)),
   );
   expect(app.timeStop.timer.get()).toEqual(stored('time-stop'));
-  expect(app.toasts.current.get().text).toMatch(/damaged setting/);
+  expect(app.toasts.current.get().cause.split('\n')).toEqual(
+    ['Settings', 'Timeframes', 'Time Stop'].map(
+      (name) => `${name}: the damaged part was reset, and the rest is kept.`,
+    ),
+  );
   expect(phone.disk.get(`${SETTINGS}.damaged`)).toBe(original);
   expect((await phone.launch()).toasts.current.get()).toBeNull();
 });
 
 test.each(['{"version":1,"da', '', 'null', '[]', '{"version":1,"data":42}'])(
-  'a record that reads %j leaves the other records whole',
+  'a record that reads %j is said to be reset, and leaves the other records whole',
   async (text) => {
     const app = await phoneWithData((records) => (records[SETTINGS] = text)).launch();
     expect(app.preferences.settings.get().zone).toBe('device');
+    expect(app.toasts.current.get().cause).toBe(
+      'Settings: nothing could be read, so all of it was reset.',
+    );
     expect(app.preferences.timeframes.get()).toEqual(stored('timeframes'));
   },
 );
@@ -107,7 +114,7 @@ test('after a failed read nothing is written or scheduled until a retry succeeds
 });
 
 test('data from a newer version is left as it is', async () => {
-  const phone = phoneWithData((records) => (records[SETTINGS].version = 2));
+  const phone = phoneWithData((records) => (records[SETTINGS].version = 99));
   const before = new Map(phone.disk);
   const app = await phone.launch();
   expect(app.loading.get().cause).toMatch(/newer version/);
@@ -119,13 +126,13 @@ test('a failed save is flagged, still applies, and is made good on the next fore
   phone.diskFails = (call) => call === 'write';
   phone.app.editSettings({ zone: 'seoul' });
   await phone.clock.settle();
-  expect([phone.app.unsaved.get(), phone.app.preferences.timeZone.get()]).toEqual([
-    true,
+  expect([phone.app.saveError.get(), phone.app.preferences.timeZone.get()]).toEqual([
+    'disk write failed',
     'Asia/Seoul',
   ]);
   phone.diskFails = () => false;
   await phone.return();
-  expect(phone.app.unsaved.get()).toBe(false);
+  expect(phone.app.saveError.get()).toBeNull();
   expect((await phone.launch()).preferences.timeZone.get()).toBe('Asia/Seoul');
 });
 
@@ -137,4 +144,28 @@ test('of several changes during one save, the last is what is stored', async () 
     version: 1,
     data: { zone: 'london' },
   });
+});
+
+test('an open tab never writes over a record that a newer version has saved', async () => {
+  const disk = new Map();
+  const storage = {
+    getItem: async (key) => disk.get(key) ?? null,
+    setItem: async (key, text) => void disk.set(key, text),
+    // A frozen tab hears of another tab's write only later.
+    onOutsideWrite() {},
+  };
+  const phone = await openPhone({ services: { storage } });
+  const newer = JSON.stringify({ version: 99, data: { zone: 'mars' } });
+  disk.set(SETTINGS, newer);
+  phone.app.editSettings({ zone: 'seoul' });
+  await phone.return();
+  expect(disk.get(SETTINGS)).toBe(newer);
+  expect(phone.app.saveError.get()).toMatch(/newer version/);
+});
+
+test('fields in another order are no damage', async () => {
+  const reverse = (record) =>
+    (record.data = Object.fromEntries(Object.entries(record.data).reverse()));
+  const app = await phoneWithData((records) => reverse(records[SETTINGS])).launch();
+  expect(app.toasts.current.get()).toBeNull();
 });

@@ -2,10 +2,10 @@ export const faults = {
   fault: {
     loadTitle: 'Your settings could not be read',
     loadBody: 'Nothing stored has been changed. Try again in a moment.',
-    newerFormat: 'They were saved by a newer version of the app. Update it to open them.',
-    repaired: 'A damaged setting was reset to its default. The others are kept.',
+    newerFormat: 'A newer version of the app has saved your data. Update or reload the app.',
+    repaired: '{{record}}: the damaged part was reset, and the rest is kept.',
     unsavedTitle: 'Your last change is not saved',
-    unsavedBody: 'It applies until the app closes. Free some storage, then try again.',
+    unsavedBody: 'It applies until the app closes.',
     crashTitle: 'This screen stopped working',
     crashBody: 'Your settings and the alerts already set are untouched.',
     restart: 'Restart',
@@ -20,5 +20,14 @@ export const faults = {
     silenced: 'The system’s sound settings could not be read.',
     refill: 'Alerts will not be topped up in the background. Open the app to set more.',
     font: 'The figures’ font could not be loaded.',
+    damaged: 'Some stored data was damaged.',
+    reset: '{{record}}: nothing could be read, so all of it was reset.',
+  },
+  record: {
+    settings: 'Settings',
+    timeframes: 'Timeframes',
+    timeStop: 'Time Stop',
+    entitlement: 'Plan',
+    liveActivity: 'Live clock',
   },
 };

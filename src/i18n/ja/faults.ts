@@ -2,10 +2,11 @@ export const faults = {
   fault: {
     loadTitle: '設定を読み込めませんでした',
     loadBody: '保存内容は変更されていません。少し待って再試行してください。',
-    newerFormat: '新しいバージョンのアプリで保存された設定です。アプリを更新してください。',
-    repaired: '壊れた設定を初期値に戻しました。ほかの設定はそのままです。',
+    newerFormat:
+      '新しいバージョンのアプリがデータを保存しました。アプリを更新するか再読み込みしてください。',
+    repaired: '{{record}}: 破損した部分だけを初期化しました。残りはそのままです。',
     unsavedTitle: '最後の変更は保存されていません',
-    unsavedBody: 'アプリを閉じるまでは有効です。空き容量を増やして再試行してください。',
+    unsavedBody: 'アプリを閉じるまでのみ有効です。',
     crashTitle: '画面が動作を停止しました',
     crashBody: '設定と予約済みの通知はそのままです。',
     restart: '再起動',
@@ -20,5 +21,14 @@ export const faults = {
     silenced: 'システムの音の設定を読み込めませんでした。',
     refill: 'バックグラウンドでは通知が補充されません。アプリを開いて補充してください。',
     font: '数字のフォントを読み込めませんでした。',
+    damaged: '保存データの一部が破損していました。',
+    reset: '{{record}}: 読み取れなかったため、すべて初期化しました。',
+  },
+  record: {
+    settings: '設定',
+    timeframes: '時間足',
+    timeStop: '時間制限',
+    entitlement: 'プラン',
+    liveActivity: 'ライブ時計',
   },
 };

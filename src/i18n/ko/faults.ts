@@ -2,10 +2,10 @@ export const faults = {
   fault: {
     loadTitle: '설정을 읽지 못했습니다',
     loadBody: '저장된 내용은 바뀌지 않았습니다. 잠시 후 다시 시도하세요.',
-    newerFormat: '더 새로운 버전의 앱에서 저장한 설정입니다. 앱을 업데이트하세요.',
-    repaired: '손상된 설정을 기본값으로 되돌렸습니다. 나머지는 그대로입니다.',
+    newerFormat: '더 새로운 버전의 앱이 데이터를 저장했습니다. 앱을 업데이트하거나 새로고침하세요.',
+    repaired: '{{record}}: 손상된 부분만 초기화했고 나머지는 그대로입니다.',
     unsavedTitle: '마지막 변경이 저장되지 않았습니다',
-    unsavedBody: '앱을 닫을 때까지만 적용됩니다. 저장 공간을 확보한 뒤 다시 시도하세요.',
+    unsavedBody: '앱을 닫을 때까지만 적용됩니다.',
     crashTitle: '화면이 작동을 멈췄습니다',
     crashBody: '설정과 이미 예약된 알림은 그대로입니다.',
     restart: '다시 시작',
@@ -20,5 +20,14 @@ export const faults = {
     silenced: '시스템 소리 설정을 읽지 못했습니다.',
     refill: '백그라운드에서 알림이 채워지지 않습니다. 앱을 열어 채우세요.',
     font: '숫자 글꼴을 불러오지 못했습니다.',
+    damaged: '저장된 데이터 일부가 손상되었습니다.',
+    reset: '{{record}}: 읽을 수 없어 모두 초기화했습니다.',
+  },
+  record: {
+    settings: '설정',
+    timeframes: '타임프레임',
+    timeStop: '타임 스톱',
+    entitlement: '요금제',
+    liveActivity: '라이브 시계',
   },
 };

@@ -1,37 +1,37 @@
-import * as v from 'valibot';
-
-import { t } from '../../i18n';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { createStore } from '../store';
 import type { Readable, Store } from '../store';
-
-const FORMAT_VERSION = 1;
-
-const Envelope = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ version: v.fallback(v.number(), FORMAT_VERSION), data: v.unknown() }),
-);
+import { describeCause } from '../toasts';
+import { decodeRecord, encodeRecord, openEnvelope } from './recordFormat';
+import type { Condition, RecordFormat } from './recordFormat';
 
 export interface SavedStore<T> extends Store<T> {
   readonly key: string;
-  /** True from a failed save until the next good one. */
-  readonly unsaved: Readable<boolean>;
+  /** Why the last save failed, or null if it did not. */
+  readonly saveError: Readable<string | null>;
   /** Rejects, having changed nothing, when the record cannot be read. */
-  load(): Promise<'intact' | 'repaired'>;
+  load(): Promise<Condition>;
   retrySave(): void;
 }
 
-/** A store that is saved on each change. `schema` must turn any input into a valid record. */
+/** A store that is saved on each change. */
 export function createSavedStore<T>(
   storage: KeyValueStorage,
-  key: string,
-  schema: v.GenericSchema<unknown, T>,
+  format: RecordFormat<T>,
 ): SavedStore<T> {
-  const store = createStore(v.parse(schema, undefined));
-  const unsaved = createStore(false);
+  const { key } = format;
+  const store = createStore(decodeRecord(format, null).value);
+  const saveError = createStore<string | null>(null);
+  const noteError = (cause: unknown): void => saveError.set(describeCause(cause) ?? '');
   let loaded = false;
   let saving = false;
+
+  async function write(value: T): Promise<void> {
+    // Throws if another tab, running a newer build, has saved this record since it was loaded.
+    if (storage.onOutsideWrite) openEnvelope(format, await storage.getItem(key));
+    await storage.setItem(key, encodeRecord(format, value));
+    saveError.set(null);
+  }
 
   // One write at a time, so that an older value can never land after a newer one.
   async function save(): Promise<void> {
@@ -40,12 +40,7 @@ export function createSavedStore<T>(
     let value: T;
     do {
       value = store.get();
-      const text = JSON.stringify({ version: FORMAT_VERSION, data: v.parse(schema, value) });
-      const failed = await storage.setItem(key, text).then(
-        () => false,
-        () => true,
-      );
-      unsaved.set(failed);
+      await write(value).catch(noteError);
     } while (value !== store.get());
     saving = false;
   }
@@ -57,30 +52,26 @@ export function createSavedStore<T>(
     void save();
   }
 
-  async function load(): Promise<'intact' | 'repaired'> {
+  async function load(): Promise<Condition> {
     const text = await storage.getItem(key);
-    const envelope = v.safeParse(Envelope, text);
-    const stored = envelope.success ? envelope.output : undefined;
-    if (stored && stored.version > FORMAT_VERSION) throw new Error(t('fault.newerFormat'));
-
-    const value = v.parse(schema, stored?.data);
+    const { value, condition } = decodeRecord(format, text);
     loaded = true;
     store.set(value);
-    if (text === null || JSON.stringify(value) === JSON.stringify(stored?.data)) return 'intact';
-
     // The damaged text is replaced only once a copy of it is safe.
-    await storage.setItem(`${key}.damaged`, text).then(save, () => unsaved.set(true));
-    return 'repaired';
+    if (text !== null && condition !== 'intact') {
+      await storage.setItem(`${key}.damaged`, text).then(save, noteError);
+    }
+    return condition;
   }
 
   return {
     ...store,
     key,
-    unsaved,
+    saveError,
     set,
     load,
     retrySave() {
-      if (unsaved.get()) void save();
+      if (saveError.get() !== null) void save();
     },
   };
 }

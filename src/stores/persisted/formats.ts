@@ -1,0 +1,16 @@
+import {
+  EntitlementSchema,
+  LiveActivitySchema,
+  SettingsSchema,
+  TimeframesSchema,
+  TimeStopSchema,
+} from './schemas';
+
+/** Each stored record. To change one, append a migration: released steps are never edited. */
+export const FORMATS = {
+  settings: { key: 'candle-close.settings', schema: SettingsSchema, migrations: [] },
+  timeframes: { key: 'candle-close.timeframes', schema: TimeframesSchema, migrations: [] },
+  timeStop: { key: 'candle-close.time-stop', schema: TimeStopSchema, migrations: [] },
+  entitlement: { key: 'candle-close.entitlement', schema: EntitlementSchema, migrations: [] },
+  liveActivity: { key: 'candle-close.live-activity', schema: LiveActivitySchema, migrations: [] },
+};

@@ -1,17 +1,31 @@
-import { nextClose, wholeSecond } from './candles';
+import { nextClose } from './candles';
 import { isShort } from './timeframes';
 import type { OffsetSec, SoundName, TimeframeConfig, TimeframeId } from './timeframes';
 
 /** iOS holds 64 requests; the rest are left for Time Stop and the test alert. */
 export const WINDOW_SIZE = 60;
 
-/** An alert that the app rings by its own timer is dropped when it is later than this. */
-export const TIMER_TOLERANCE_MS = 2000;
-
-export interface AlertSwitches {
+export interface AlertSettings {
   alertsOn: boolean;
   shortMode: boolean;
 }
+
+/** `app`: 1m and 5m in short mode, which only the open app rings. `system`: all others. */
+export type Route = 'system' | 'app';
+
+interface AlertRule {
+  timeframeId: TimeframeId;
+  periodSec: number;
+  offsetSec: OffsetSec;
+  sound: SoundName;
+  route: Route;
+}
+
+/**
+ * The planner's only input: a rule for each timeframe that may ring, largest first. Equal rules
+ * give equal alerts, so a setting that shapes the alerts has to appear here.
+ */
+export type AlertRules = readonly AlertRule[];
 
 export interface PlannedAlert {
   timeframeId: TimeframeId;
@@ -19,79 +33,102 @@ export interface PlannedAlert {
   closeAt: number;
   offsetSec: OffsetSec;
   sound: SoundName;
+  route: Route;
   /** Smaller timeframes with the same `fireAt`, largest first. They stay silent. */
   outranked: TimeframeId[];
 }
 
-function nextFire(config: TimeframeConfig, afterMs: number): number {
-  const offsetMs = config.offsetSec * 1000;
-  return nextClose(afterMs + offsetMs, config.periodSec) - offsetMs;
-}
-
-export function ringsInApp(id: TimeframeId, { shortMode }: AlertSwitches): boolean {
-  return shortMode && isShort(id);
-}
-
-/** The one alert of an instant: that of the largest enabled timeframe due then, if any is. */
-export function alertAt(
+export function alertRules(
   timeframes: readonly TimeframeConfig[],
-  fireAt: number,
-): PlannedAlert | null {
-  const [winner, ...losers] = timeframes
-    .filter((config) => config.enabled && nextFire(config, fireAt - 1) === fireAt)
-    .sort((a, b) => b.periodSec - a.periodSec);
+  { alertsOn, shortMode }: AlertSettings,
+): AlertRules {
+  return timeframes
+    .filter(({ enabled }) => alertsOn && enabled)
+    .sort((a, b) => b.periodSec - a.periodSec)
+    .map(({ id, periodSec, offsetSec, sound }) => ({
+      timeframeId: id,
+      periodSec,
+      offsetSec,
+      sound,
+      route: shortMode && isShort(id) ? 'app' : 'system',
+    }));
+}
+
+function nextFire({ offsetSec, periodSec }: AlertRule, afterMs: number): number {
+  const offsetMs = offsetSec * 1000;
+  return nextClose(afterMs + offsetMs, periodSec) - offsetMs;
+}
+
+/** The one alert of an instant: that of the largest timeframe due then, if any is. */
+export function alertAt(rules: AlertRules, fireAt: number): PlannedAlert | null {
+  const [winner, ...losers] = rules.filter((rule) => nextFire(rule, fireAt - 1) === fireAt);
   if (!winner) return null;
-  return {
-    timeframeId: winner.id,
-    fireAt,
-    closeAt: fireAt + winner.offsetSec * 1000,
-    offsetSec: winner.offsetSec,
-    sound: winner.sound,
-    outranked: losers.map((config) => config.id),
-  };
+  const { timeframeId, offsetSec, sound, route } = winner;
+  const outranked = losers.map((rule) => rule.timeframeId);
+  const closeAt = fireAt + offsetSec * 1000;
+  return { timeframeId, fireAt, closeAt, offsetSec, sound, route, outranked };
+}
+
+/** The alerts after `afterMs`, nearest first, each worked out only when it is asked for. */
+export function* alertsAfter(
+  rules: AlertRules,
+  afterMs: number,
+  route?: Route,
+): Generator<PlannedAlert, undefined> {
+  const cursors = rules
+    .filter((rule) => !route || rule.route === route)
+    .map((rule) => ({ rule, at: nextFire(rule, afterMs) }));
+  for (;;) {
+    const fireAt = Math.min(...cursors.map(({ at }) => at));
+    if (fireAt === Infinity) return;
+    const alert = alertAt(rules, fireAt);
+    if (alert && (!route || alert.route === route)) yield alert;
+    for (const cursor of cursors) {
+      if (cursor.at === fireAt) cursor.at = nextFire(cursor.rule, fireAt);
+    }
+  }
+}
+
+/** The first `count` alerts, or fewer if they end or pass `untilMs`. */
+export function takeAlerts(
+  alerts: Iterable<PlannedAlert>,
+  count: number,
+  untilMs = Infinity,
+): PlannedAlert[] {
+  const taken: PlannedAlert[] = [];
+  for (const alert of alerts) {
+    if (taken.length >= count || alert.fireAt > untilMs) break;
+    taken.push(alert);
+  }
+  return taken;
 }
 
 /** The rolling window: the nearest alerts after `nowMs` that the system must hold. */
 export function planAlerts(
   timeframes: readonly TimeframeConfig[],
-  switches: AlertSwitches,
+  settings: AlertSettings,
   nowMs: number,
 ): PlannedAlert[] {
-  // 1m and 5m outrank nothing larger, so skipping their instants changes no winner.
-  const leaders = timeframes.filter((config) => config.enabled && !ringsInApp(config.id, switches));
-  if (!switches.alertsOn || leaders.length === 0) return [];
-
-  let cursor = nowMs;
-  return Array.from({ length: WINDOW_SIZE }).flatMap(() => {
-    cursor = Math.min(...leaders.map((config) => nextFire(config, cursor)));
-    return alertAt(timeframes, cursor) ?? [];
-  });
+  return takeAlerts(alertsAfter(alertRules(timeframes, settings), nowMs, 'system'), WINDOW_SIZE);
 }
 
-/** The short-mode alerts that came due after `sinceMs` and are still worth ringing at `nowMs`. */
-export function inAppAlertsDue(
-  timeframes: readonly TimeframeConfig[],
-  switches: AlertSwitches,
-  sinceMs: number,
-  nowMs: number,
-): PlannedAlert[] {
-  const due: PlannedAlert[] = [];
-  if (!switches.alertsOn) return due;
-  for (let at = wholeSecond(nowMs); at > sinceMs && nowMs - at <= TIMER_TOLERANCE_MS; at -= 1000) {
-    const alert = alertAt(timeframes, at);
-    if (alert && ringsInApp(alert.timeframeId, switches)) due.push(alert);
-  }
-  return due;
+/** An alert that the app rings by its own timer is dropped when it is later than this. */
+export const TIMER_TOLERANCE_MS = 2000;
+
+/** The alerts that came due after `sinceMs` and that the app's timer may still ring at `nowMs`. */
+export function alertsDue(rules: AlertRules, sinceMs: number, nowMs: number): PlannedAlert[] {
+  const afterMs = Math.max(sinceMs, nowMs - TIMER_TOLERANCE_MS - 1);
+  return takeAlerts(alertsAfter(rules, afterMs), Infinity, nowMs);
 }
 
 /** Where the window would end with short mode on, or null when that would gain nothing. */
 export function shortModeReach(
   timeframes: readonly TimeframeConfig[],
-  switches: AlertSwitches,
+  settings: AlertSettings,
   nowMs: number,
 ): number | null {
   const reach = (shortMode: boolean): number =>
-    planAlerts(timeframes, { ...switches, shortMode }, nowMs).at(-1)?.fireAt ?? 0;
+    planAlerts(timeframes, { ...settings, shortMode }, nowMs).at(-1)?.fireAt ?? 0;
   const extended = reach(true);
-  return extended > reach(switches.shortMode) ? extended : null;
+  return extended > reach(settings.shortMode) ? extended : null;
 }

@@ -31,3 +31,9 @@ export function derive<T>(sources: Readable<unknown>[], compute: () => T): Reada
   sources.forEach((source) => source.subscribe(() => store.set(compute())));
   return store;
 }
+
+/** Like `derive`, for plain data: it changes only when its content does. */
+export function deriveData<T>(sources: Readable<unknown>[], compute: () => T): Readable<T> {
+  const json = derive(sources, () => JSON.stringify(compute()));
+  return derive([json], compute);
+}

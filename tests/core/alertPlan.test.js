@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 
-import { inAppAlertsDue, planAlerts, shortModeReach } from '../../src/core/alertPlan';
+import {
+  alertRules,
+  alertsAfter,
+  alertsDue,
+  planAlerts,
+  shortModeReach,
+} from '../../src/core/alertPlan';
 import { IDS, PERIODS, POINTS, rows, TONES, walkAlerts } from '../support/oracle';
 import { hms, utc } from '../support/time';
 
@@ -73,9 +79,20 @@ test('nothing is planned with the bell off, or with only 1m and 5m in short mode
   expect(plan({ '1m': {}, '5m': {} }, '12:00', SHORT)).toEqual([]);
 });
 
+test('alerts come one at a time, for as long as they are asked for', () => {
+  const alerts = alertsAfter(alertRules(rows({ '1m': {} }), ON), utc('12:00'));
+  expect(alerts.next().value.fireAt).toBe(utc('12:01'));
+  const more = Array.from({ length: 119 }, () => alerts.next().value);
+  expect(more.at(-1).fireAt).toBe(utc('14:00'));
+});
+
 describe('in-app alerts', () => {
   const due = (on, since, now, switches = SHORT) =>
-    brief(inAppAlertsDue(rows(on), switches, utc(since), utc(now)));
+    brief(
+      alertsDue(alertRules(rows(on), switches), utc(since), utc(now)).filter(
+        ({ route }) => route === 'app',
+      ),
+    );
 
   test('one whose second fell between two ticks is found once', () => {
     const on = { '1m': { offsetSec: 5 } };

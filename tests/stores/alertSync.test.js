@@ -160,7 +160,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     phone.system.permission = 'denied';
     void phone.app.alerts.sync.run();
     await phone.clock.advance(600);
-    expect(phone.app.alerts.sync.permission.get()).toBe('denied');
+    expect(phone.app.alerts.permission.get()).toBe('denied');
   });
 
   test('a cold start submits every alert again, which revives those a force-stop killed', async () => {
@@ -397,7 +397,7 @@ test('a test alert without permission says why it was not set', async () => {
 
 test('a pass that breaks is reported and does not block the next', async () => {
   const phone = await openPhone();
-  const broken = jest.spyOn(phone.app.preferences.timeframes, 'get').mockImplementationOnce(() => {
+  const broken = jest.spyOn(phone.app.timeStop.timer, 'get').mockImplementationOnce(() => {
     throw new Error('broken pass');
   });
   await phone.app.alerts.sync.run();

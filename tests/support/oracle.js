@@ -56,6 +56,7 @@ export function walkAlerts(
       closeAt: (second + winner.offsetSec) * 1000,
       offsetSec: winner.offsetSec,
       sound: winner.sound,
+      route,
       outranked: others.map((row) => row.id),
     });
   }

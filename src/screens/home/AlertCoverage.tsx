@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ringsInApp, shortModeReach } from '../../core/alertPlan';
+import { shortModeReach } from '../../core/alertPlan';
+import { isShort } from '../../core/timeframes';
 import { useApp } from '../../hooks/useApp';
 import { useBellOn } from '../../hooks/useBellOn';
 import { useConfirmedAlerts } from '../../hooks/useConfirmedAlerts';
@@ -28,7 +29,7 @@ function useCoverage(): RowProps {
   const bellOn = useBellOn();
   const settings = useStore(preferences.settings);
   const inApp = useStore(preferences.timeframes).filter(
-    (row) => row.enabled && ringsInApp(row.id, settings),
+    (row) => row.enabled && settings.shortMode && isShort(row.id),
   );
 
   const failed = phase === 'failed';

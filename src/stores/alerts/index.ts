@@ -1,4 +1,4 @@
-import { alertAt } from '../../core/alertPlan';
+import { alertAt, alertRules } from '../../core/alertPlan';
 import type { PlannedAlert } from '../../core/alertPlan';
 import { byFireAt, isCandleAlertId, TEST_ALERT_ID } from '../../core/alertRequest';
 import { wholeSecond } from '../../core/candles';
@@ -9,7 +9,7 @@ import { t } from '../../i18n';
 import type { Services } from '../../services/Services';
 import type { DeviceWatch } from '../deviceWatch';
 import type { Preferences } from '../preferences';
-import { createStore, derive } from '../store';
+import { createStore, derive, deriveData } from '../store';
 import type { Readable } from '../store';
 import type { Toasts } from '../toasts';
 import { candleLane, timeStopLane } from './lanes';
@@ -49,19 +49,15 @@ export function createAlerts(
 ): Alerts {
   const { clock, scheduler, speaker } = services;
   const { timeframes, settings } = preferences;
-  const lanes = [timeStopLane(timeStop, clock), candleLane(preferences)];
+  // A change of colour or zone leaves the rules equal, and so starts no sync.
+  const rules = deriveData([timeframes, settings], () =>
+    alertRules(timeframes.get(), settings.get()),
+  );
+  const lanes = [timeStopLane(timeStop, clock), candleLane(rules)];
   const sync = createAlertSync(services, lanes, checkClock);
   const gate = createRingGate(clock);
   const soundBlocked = createStore(false);
   const silenced = createStore<SoundName[]>([]);
-
-  // Only what shapes the window, so that a change of colour or zone withdraws no promise.
-  const windowShape = derive([timeframes, settings, language], () => {
-    const rows = timeframes.get().filter((row) => row.enabled);
-    const { alertsOn, shortMode } = settings.get();
-    const points = rows.map(({ id, offsetSec, sound }) => [id, offsetSec, sound]);
-    return [alertsOn, shortMode, language.get(), points].join();
-  });
 
   function clearDelivered(keepNewest: number): Promise<void> {
     return scheduler
@@ -90,13 +86,13 @@ export function createAlerts(
 
   return {
     sync,
-    ringer: createInAppRinger(services, preferences, sync.permission, gate),
+    ringer: createInAppRinger(services, rules, sync.permission, gate),
     needsOpenPage: scheduler.needsOpenPage,
     confirmed: derive([sync.report], () =>
       sync.report
         .get()
         .confirmed.filter((request) => isCandleAlertId(request.notificationId))
-        .flatMap((request) => alertAt(timeframes.get(), request.fireAt) ?? []),
+        .flatMap((request) => alertAt(rules.get(), request.fireAt) ?? []),
     ),
     soundBlocked,
     silenced,
@@ -114,7 +110,8 @@ export function createAlerts(
           void clearDelivered(1);
         },
       });
-      windowShape.subscribe(sync.replan);
+      rules.subscribe(sync.replan);
+      language.subscribe(sync.replan);
       clockJumps.subscribe(sync.resubmit);
       timeStop.subscribe(sync.run);
     },

@@ -1,13 +1,12 @@
 import type { AlertLane } from '../../core/alertDiff';
-import { planAlerts, WINDOW_SIZE } from '../../core/alertPlan';
-import type { PlannedAlert } from '../../core/alertPlan';
+import { alertsAfter, takeAlerts, WINDOW_SIZE } from '../../core/alertPlan';
+import type { AlertRules, PlannedAlert } from '../../core/alertPlan';
 import { candleAlertId, isCandleAlertId, TIME_STOP_ALERT_ID } from '../../core/alertRequest';
 import type { Timers } from '../../core/everySecond';
 import type { TimeframeId } from '../../core/timeframes';
 import { TIME_STOP_SOUND } from '../../core/timeStop';
 import type { TimeStop } from '../../core/timeStop';
 import { t } from '../../i18n';
-import type { Preferences } from '../preferences';
 import type { Readable } from '../store';
 
 // A title has no local time in it, so no change of zone can make a pending one wrong.
@@ -15,21 +14,19 @@ function titleOf({ timeframeId: timeframe, offsetSec: seconds }: PlannedAlert): 
   return t(seconds === 0 ? 'alert.closed' : 'alert.closesIn', { timeframe, seconds });
 }
 
-export function candleLane({ timeframes, settings }: Preferences): AlertLane {
+export function candleLane(rules: Readable<AlertRules>): AlertLane {
   return {
     capacity: WINDOW_SIZE,
     owns: isCandleAlertId,
     wanted(afterMs, limit) {
       const titles: Partial<Record<TimeframeId, string>> = {};
-      return planAlerts(timeframes.get(), settings.get(), afterMs)
-        .slice(0, limit)
-        .map((alert, index) => ({
-          notificationId: candleAlertId(alert.fireAt),
-          fireAt: alert.fireAt,
-          title: (titles[alert.timeframeId] ??= titleOf(alert)),
-          body: index === limit - 1 ? t('alert.last') : undefined,
-          sound: alert.sound,
-        }));
+      return takeAlerts(alertsAfter(rules.get(), afterMs, 'system'), limit).map((alert, index) => ({
+        notificationId: candleAlertId(alert.fireAt),
+        fireAt: alert.fireAt,
+        title: (titles[alert.timeframeId] ??= titleOf(alert)),
+        body: index === limit - 1 ? t('alert.last') : undefined,
+        sound: alert.sound,
+      }));
     },
   };
 }

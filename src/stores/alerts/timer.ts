@@ -1,8 +1,8 @@
-import { inAppAlertsDue } from '../../core/alertPlan';
+import { alertsDue } from '../../core/alertPlan';
+import type { AlertRules } from '../../core/alertPlan';
 import { candleAlertId, ringKey } from '../../core/alertRequest';
 import type { Permission } from '../../services/scheduler/AlertScheduler';
 import type { Services } from '../../services/Services';
-import type { Preferences } from '../preferences';
 import type { Readable } from '../store';
 import type { RingGate } from './ringGate';
 
@@ -15,7 +15,7 @@ export interface InAppRinger {
 
 export function createInAppRinger(
   { clock, speaker }: Services,
-  { timeframes, settings }: Preferences,
+  rules: Readable<AlertRules>,
   permission: Readable<Permission | null>,
   mayRing: RingGate,
 ): InAppRinger {
@@ -27,9 +27,9 @@ export function createInAppRinger(
       if (permission.get() !== 'granted') return;
       const since = checkedUntil;
       checkedUntil = clock.now();
-      for (const due of inAppAlertsDue(timeframes.get(), settings.get(), since, checkedUntil)) {
+      for (const due of alertsDue(rules.get(), since, checkedUntil)) {
         const alert = { notificationId: candleAlertId(due.fireAt), fireAt: due.fireAt };
-        if (mayRing(alert)) void speaker.ring(ringKey(alert), due.sound);
+        if (due.route === 'app' && mayRing(alert)) void speaker.ring(ringKey(alert), due.sound);
       }
     },
     skipToNow() {

@@ -17,7 +17,6 @@ import { startApp } from './src/stores/startApp';
 import { MONO_FONT } from './src/theme';
 
 const clock = createSystemClock();
-const speaker = createSystemSpeaker();
 
 // Started as the bundle loads, because a background launch mounts no component.
 const app = startApp({
@@ -27,8 +26,8 @@ const app = startApp({
   device: systemDevice,
   liveClock: createSystemLiveClock(clock),
   newId: uuid,
-  scheduler: createSystemScheduler(clock, speaker),
-  speaker,
+  scheduler: createSystemScheduler(clock),
+  speaker: createSystemSpeaker(),
   storage: systemStorage,
 });
 

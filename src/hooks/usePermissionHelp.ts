@@ -14,9 +14,9 @@ interface PermissionHelp {
 export function usePermissionHelp(): PermissionHelp {
   const { t } = useTranslation();
   const { alerts, openSystemSettings } = useApp();
-  const permission = useStore(alerts.sync.permission);
+  const permission = useStore(alerts.permission);
   if (permission === 'undetermined') {
-    return { permission, action: { label: t('permission.ask'), onPress: alerts.askPermission } };
+    return { permission, action: { label: t('permission.ask'), onPress: alerts.permission.ask } };
   }
   if (openSystemSettings) {
     return {

@@ -68,7 +68,7 @@ export function startApp(services: Services): App {
 
   function onTick(): void {
     watch.checkClock();
-    alerts.ringer.ringDue();
+    alerts.timer.ringDue();
     timeStop.finishIfDue();
     entitlement.checkIfExpired();
     watch.refreshIfDue();
@@ -77,7 +77,7 @@ export function startApp(services: Services): App {
 
   function onPresenceChange(): void {
     watch.checkClock();
-    if (!foreground.get()) alerts.ringer.skipToNow();
+    if (!foreground.get()) alerts.timer.skipToNow();
     foreground.set(device.isForeground());
     if (!foreground.get()) return ticker.pause();
 

@@ -31,9 +31,10 @@ function browser(clock) {
     configurable: true,
     value: { permissions: { query: async () => status } },
   });
-  const speaker = { ring: async (_key, sound) => sounds.push(sound) && 'played' };
+  const scheduler = createBrowserScheduler(clock);
+  const notify = (due, silent) => sounds.push(due.sound) && scheduler.notify(due, silent);
   return {
-    scheduler: createBrowserScheduler(clock, speaker),
+    scheduler: { ...scheduler, notify },
     rung: () => titles.map((title, index) => `${title} ${sounds[index]}`),
     refuse() {
       Notification.permission = 'denied';
@@ -70,7 +71,8 @@ describe.each([
   beforeEach(() => {
     clock = createFakeClock(utc('12:00:00.250'));
     ({ scheduler, rung, refuse } = create(clock));
-    hooks = { shouldRing: jest.fn(() => true), onChange: jest.fn() };
+    const onDue = jest.fn(async (due) => (await scheduler.notify?.(due, true), true));
+    hooks = { onDue, onChange: jest.fn(), onError: jest.fn() };
     scheduler.attach(hooks);
   });
 
@@ -140,13 +142,13 @@ describe.each([
     });
 
     test('stays silent when the app says so, or permission has gone', async () => {
-      hooks.shouldRing.mockReturnValueOnce(false);
+      hooks.onDue.mockResolvedValueOnce(false);
       await scheduler.schedule(alert('a', '12:01'));
       await scheduler.schedule(alert('b', '12:02'));
       await clock.advance(MINUTE);
       refuse();
       await clock.advance(MINUTE);
-      expect(hooks.shouldRing).toHaveBeenCalledWith(alert('a', '12:01'));
+      expect(hooks.onDue).toHaveBeenCalledWith(alert('a', '12:01'));
       expect(rung()).toEqual([]);
     });
   });
@@ -161,4 +163,11 @@ test('a scheduler that keeps its own time drops an alert more than 2 s late', as
   clock.stall(3500);
   await clock.advance(0);
   expect(rung()).toEqual(['just bell']);
+});
+
+test('a browser that cannot watch the permission reports it', async () => {
+  const { scheduler } = browser(createFakeClock(0));
+  navigator.permissions.query = () => Promise.reject('not supported');
+  const cause = await new Promise((onError) => scheduler.attach({ onError }));
+  expect(cause).toBe('not supported');
 });

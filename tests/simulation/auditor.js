@@ -88,7 +88,7 @@ export function createAuditor(phone) {
       replace('window', null);
     }
 
-    const ringing = phone.inForeground && trusted && app.alerts.sync.permission.get() === 'granted';
+    const ringing = phone.inForeground && trusted && app.alerts.permission.get() === 'granted';
     replace('inApp', ringing ? candlePromise('inApp', choices, clock.now(), Infinity) : null);
 
     const { deadline: fireAt, state } = timer;
@@ -190,7 +190,7 @@ export function createAuditor(phone) {
           timeframes: app.preferences.timeframes.get(),
           settings: app.preferences.settings.get(),
           timer: app.timeStop.timer.get(),
-          permission: app.alerts.sync.permission.get(),
+          permission: app.alerts.permission.get(),
           foreground: phone.inForeground,
         }
       : {};

@@ -204,7 +204,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   });
 
   test.each([
-    ['edits', (phone) => phone.app.editSettings({ shortMode: true })],
+    ['edits', (phone) => [false, true].forEach((alertsOn) => phone.app.editSettings({ alertsOn }))],
     ['leaves', (phone) => phone.leave()],
   ])('a clock change is put right when the user %s before the next tick', async (_, act) => {
     const phone = await open({ at: '12:10:00.100' });
@@ -287,7 +287,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       await phone.leave();
       phone.system.permission = permission;
       await phone.return();
-      expect(phone.app.alerts.sync.permission.get()).toBe(permission);
+      expect(phone.app.alerts.permission.get()).toBe(permission);
       expect(times(phone)).toHaveLength(pending);
       expect(phone.app.preferences.settings.get().alertsOn).toBe(true);
     }

@@ -22,6 +22,8 @@ export const faults = {
     font: 'The figures’ font could not be loaded.',
     damaged: 'Some stored data was damaged.',
     reset: '{{record}}: nothing could be read, so all of it was reset.',
+    notify: 'The notification could not be shown.',
+    scheduler: 'The browser’s notifications are not working as they should.',
   },
   record: {
     settings: 'Settings',

@@ -23,6 +23,8 @@ export const faults = {
     font: '数字のフォントを読み込めませんでした。',
     damaged: '保存データの一部が破損していました。',
     reset: '{{record}}: 読み取れなかったため、すべて初期化しました。',
+    notify: '通知を表示できませんでした。',
+    scheduler: 'ブラウザの通知が正しく動作していません。',
   },
   record: {
     settings: '設定',

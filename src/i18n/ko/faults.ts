@@ -22,6 +22,8 @@ export const faults = {
     font: '숫자 글꼴을 불러오지 못했습니다.',
     damaged: '저장된 데이터 일부가 손상되었습니다.',
     reset: '{{record}}: 읽을 수 없어 모두 초기화했습니다.',
+    notify: '알림을 표시하지 못했습니다.',
+    scheduler: '브라우저 알림이 제대로 작동하지 않습니다.',
   },
   record: {
     settings: '설정',

@@ -25,7 +25,7 @@ function useCoverage(): RowProps {
   const formatTime = useTimeFormatter();
   const confirmed = useConfirmedAlerts();
   const { phase, cause } = useStore(alerts.sync.report);
-  const permission = useStore(alerts.sync.permission);
+  const permission = useStore(alerts.permission);
   const bellOn = useBellOn();
   const settings = useStore(preferences.settings);
   const inApp = useStore(preferences.timeframes).filter(

@@ -13,12 +13,12 @@ export function Bell(): ReactElement {
   const { t } = useTranslation();
   const { alerts, editSettings } = useApp();
   const palette = usePalette();
-  const permission = useStore(alerts.sync.permission);
+  const permission = useStore(alerts.permission);
   const on = useBellOn();
 
   function toggle(): void {
     editSettings({ alertsOn: !on });
-    if (permission === 'undetermined') void alerts.askPermission();
+    if (permission === 'undetermined') void alerts.permission.ask();
   }
 
   return (

@@ -23,7 +23,7 @@ export function OnboardingScreen(): ReactElement {
 
   // Home does not wait for the answer: a browser's prompt can be left open for good.
   function finish(): void {
-    void alerts.askPermission();
+    void alerts.permission.ask();
     editSettings({ onboarded: true });
   }
 

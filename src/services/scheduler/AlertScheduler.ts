@@ -4,10 +4,11 @@ import type { SoundName } from '../../core/timeframes';
 export type Permission = 'undetermined' | 'granted' | 'denied';
 
 export interface SchedulerHooks {
-  /** Asked as an alert comes due while the app is open. False keeps it silent and unseen. */
-  shouldRing(alert: AlertRequest): boolean;
+  /** An alert has come due while the app runs. True asks the system to show and sound it. */
+  onDue(alert: AlertRequest): Promise<boolean>;
   /** The pending list or the permission has changed by itself. */
   onChange(): void;
+  onError(cause: unknown): void;
 }
 
 export interface AlertScheduler {
@@ -24,5 +25,7 @@ export interface AlertScheduler {
   silencedSounds(): Promise<SoundName[]>;
   /** Takes the delivered alerts that `pick` returns out of the notification list. */
   dismissDelivered(pick: (delivered: AlertRequest[]) => AlertRequest[]): Promise<void>;
+  /** Shows a notification now. Only where the system sounds no alert by itself, as in a browser. */
+  notify?(alert: AlertRequest, silent: boolean): Promise<void>;
   attach(hooks: SchedulerHooks): void;
 }

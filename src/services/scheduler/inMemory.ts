@@ -7,8 +7,9 @@ import type { AlertScheduler, Permission, SchedulerHooks } from './AlertSchedule
 interface Outlet {
   readPermission(): Permission;
   requestPermission(): Promise<unknown>;
-  watchPermission(onChange: () => void): void;
-  ring(alert: AlertRequest): void;
+  watchPermission(onChange: () => void): Promise<void>;
+  /** Stands in for the system's own ring. */
+  ring?(alert: AlertRequest): void;
 }
 
 /** A pending list in memory, rung from a clock: the body of the browser and local schedulers. */
@@ -22,15 +23,17 @@ export function createInMemoryScheduler(
   let permission = outlet.readPermission();
   const readPermission = (): Permission => (permission = outlet.readPermission());
 
+  async function fire(alert: AlertRequest): Promise<void> {
+    if (!hooks || (await hooks.onDue(alert))) outlet.ring?.(alert);
+  }
+
   everySecond(clock, (nowMs) => {
     const before = pending.size;
     pending.forEach((alert) => {
       if (alert.fireAt > nowMs) return;
       pending.delete(alert.notificationId);
       const ringable = nowMs - alert.fireAt <= TIMER_TOLERANCE_MS;
-      if (ringable && permission === 'granted' && (hooks?.shouldRing(alert) ?? true)) {
-        outlet.ring(alert);
-      }
+      if (ringable && permission === 'granted') fire(alert).catch(hooks?.onError);
     });
     if (pending.size < before) hooks?.onChange();
   });
@@ -56,10 +59,12 @@ export function createInMemoryScheduler(
     dismissDelivered: async () => undefined,
     attach(next) {
       hooks = next;
-      outlet.watchPermission(() => {
-        readPermission();
-        next.onChange();
-      });
+      outlet
+        .watchPermission(() => {
+          readPermission();
+          next.onChange();
+        })
+        .catch(next.onError);
     },
   };
 }

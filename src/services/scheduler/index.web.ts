@@ -1,7 +1,6 @@
 import { ringKey } from '../../core/alertRequest';
 import type { AlertRequest } from '../../core/alertRequest';
 import type { Clock } from '../clock/Clock';
-import type { Speaker } from '../sound/Speaker';
 import type { AlertScheduler, Permission } from './AlertScheduler';
 import { createInMemoryScheduler } from './inMemory';
 
@@ -14,6 +13,7 @@ function readPermission(): Permission {
 }
 
 async function notify(alert: AlertRequest, silent: boolean): Promise<void> {
+  if (!canNotify() || Notification.permission !== 'granted') return;
   const options = { body: alert.body, tag: ringKey(alert), icon: 'icons/icon-192.png', silent };
   try {
     new Notification(alert.title, options).onclick = () => window.focus();
@@ -23,25 +23,17 @@ async function notify(alert: AlertRequest, silent: boolean): Promise<void> {
   }
 }
 
-export function createSystemScheduler(clock: Clock, speaker: Speaker): AlertScheduler {
-  async function ring(alert: AlertRequest): Promise<void> {
-    const outcome = await speaker.ring(ringKey(alert), alert.sound);
-    // One sound: the notification brings the browser's own only when the page's did not play.
-    if (outcome !== 'elsewhere' && canNotify()) await notify(alert, outcome === 'played');
-  }
-
+export function createSystemScheduler(clock: Clock): AlertScheduler {
   return {
     ...createInMemoryScheduler(clock, {
       readPermission,
       requestPermission: async () => canNotify() && Notification.requestPermission(),
-      watchPermission(onChange) {
+      async watchPermission(onChange) {
         if (!canNotify()) return;
-        void navigator.permissions.query({ name: 'notifications' }).then((status) => {
-          status.onchange = onChange;
-        });
+        (await navigator.permissions.query({ name: 'notifications' })).onchange = onChange;
       },
-      ring: (alert) => void ring(alert),
     }),
     needsOpenPage: true,
+    notify,
   };
 }

@@ -21,7 +21,7 @@ export function createLocalScheduler(clock: Timers): LocalScheduler {
       async requestPermission() {
         if (permission === 'undetermined') permission = 'granted';
       },
-      watchPermission(onChange) {
+      async watchPermission(onChange) {
         onPermissionChange = onChange;
       },
       ring: (alert) => fired.push(alert),

@@ -46,7 +46,7 @@ export function createPhoneScheduler(api: typeof Notifications, os: string): Ale
   // The system plays the sound in the foreground too; the app adds none of its own.
   api.setNotificationHandler({
     async handleNotification({ request }) {
-      const ring = hooks?.shouldRing(readRequest(request)) ?? true;
+      const ring = (await hooks?.onDue(readRequest(request))) ?? true;
       hooks?.onChange();
       return {
         shouldShowBanner: ring,

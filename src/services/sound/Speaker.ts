@@ -1,7 +1,7 @@
 import type { SoundName } from '../../core/timeframes';
 
 /** `elsewhere`: another tab rings this alert. `silent`: the sound could not be played. */
-export type RingOutcome = 'played' | 'silent' | 'elsewhere';
+export type SoundOutcome = 'played' | 'silent' | 'elsewhere';
 
 export interface SpeakerHooks {
   /** A browser plays nothing until the user has touched the page. */
@@ -12,6 +12,6 @@ export interface SpeakerHooks {
 export interface Speaker {
   preview(sound: SoundName): Promise<unknown>;
   /** Plays an alert's sound, once among all open copies of the app. Failures go to the hooks. */
-  ring(key: string, sound: SoundName): Promise<RingOutcome>;
+  ring(key: string, sound: SoundName): Promise<SoundOutcome>;
   attach(hooks: SpeakerHooks): void;
 }

@@ -4,7 +4,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { SOUNDS } from '../../core/timeframes';
 import type { SoundName } from '../../core/timeframes';
 import { SOUND_FILES } from './files';
-import type { RingOutcome, Speaker, SpeakerHooks } from './Speaker';
+import type { SoundOutcome, Speaker, SpeakerHooks } from './Speaker';
 
 export function createSystemSpeaker(): Speaker {
   // Loaded ahead, so that a ring waits for no file.
@@ -16,7 +16,7 @@ export function createSystemSpeaker(): Speaker {
   );
   let hooks: SpeakerHooks | undefined;
 
-  async function play(sound: SoundName): Promise<RingOutcome> {
+  async function play(sound: SoundName): Promise<SoundOutcome> {
     // The silent switch cannot be read from JavaScript, so every sound comes with a haptic.
     notificationAsync(NotificationFeedbackType.Warning).catch(hooks?.onError);
     try {

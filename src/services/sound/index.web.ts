@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset';
 import { SOUNDS } from '../../core/timeframes';
 import type { SoundName } from '../../core/timeframes';
 import { SOUND_FILES } from './files';
-import type { RingOutcome, Speaker, SpeakerHooks } from './Speaker';
+import type { SoundOutcome, Speaker, SpeakerHooks } from './Speaker';
 import { announceAudible, claimRing } from './tabClaim';
 
 const GESTURE_KEYS = new Set(['Enter', ' ']);
@@ -29,7 +29,7 @@ export function createSystemSpeaker(): Speaker {
     setBlocked(false);
   }
 
-  async function play(sound: SoundName): Promise<RingOutcome> {
+  async function play(sound: SoundName): Promise<SoundOutcome> {
     const player = players.get(sound);
     try {
       if (player) player.currentTime = 0;

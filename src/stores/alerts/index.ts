@@ -14,8 +14,11 @@ import type { Readable } from '../store';
 import type { Toasts } from '../toasts';
 import { candleLane, timeStopLane } from './lanes';
 import { createRingGate } from './ringGate';
-import { createInAppRinger } from './shortMode';
-import type { InAppRinger } from './shortMode';
+import { createAlertTimer } from './timer';
+import type { AlertTimer } from './timer';
+import { createPermission } from './permission';
+import type { PermissionStore } from './permission';
+import { createRinger } from './ringer';
 import { createAlertSync } from './sync';
 import type { AlertSync } from './sync';
 
@@ -24,7 +27,8 @@ const TEST_DELAY_SEC = 5;
 
 export interface Alerts {
   sync: AlertSync;
-  ringer: InAppRinger;
+  permission: PermissionStore;
+  timer: AlertTimer;
   needsOpenPage: boolean;
   /** The candle alerts that Home may promise: pending in the system, with no gap. */
   confirmed: Readable<PlannedAlert[]>;
@@ -33,7 +37,6 @@ export interface Alerts {
   readSilenced(): Promise<void>;
   /** Starts following the stores and the system. Nothing is scheduled before this. */
   connect(beforeRing: () => void): void;
-  askPermission(): Promise<void>;
   sendTest(): Promise<void>;
   preview(sound: SoundName): void;
   /** Android drops new notifications once a few dozen have piled up. */
@@ -54,8 +57,9 @@ export function createAlerts(
     alertRules(timeframes.get(), settings.get()),
   );
   const lanes = [timeStopLane(timeStop, clock), candleLane(rules)];
-  const sync = createAlertSync(services, lanes, checkClock);
-  const gate = createRingGate(clock);
+  const permission = createPermission(scheduler, toasts);
+  const sync = createAlertSync(services, lanes, permission, checkClock);
+  const ringer = createRinger(services, createRingGate(clock), toasts);
   const soundBlocked = createStore(false);
   const silenced = createStore<SoundName[]>([]);
 
@@ -86,7 +90,8 @@ export function createAlerts(
 
   return {
     sync,
-    ringer: createInAppRinger(services, rules, sync.permission, gate),
+    permission,
+    timer: createAlertTimer(clock, rules, permission, ringer),
     needsOpenPage: scheduler.needsOpenPage,
     confirmed: derive([sync.report], () =>
       sync.report
@@ -101,22 +106,22 @@ export function createAlerts(
     connect(beforeRing) {
       speaker.attach({ onBlockedChange: soundBlocked.set, onError: toasts.errorHandler('sound') });
       scheduler.attach({
-        shouldRing(alert) {
+        async onDue(alert) {
           beforeRing();
-          return gate(alert);
+          return (await ringer.ring(alert, 'scheduler')) === 'system';
         },
         onChange() {
           void sync.run();
           void clearDelivered(1);
         },
+        onError: toasts.errorHandler('scheduler'),
       });
       rules.subscribe(sync.replan);
       language.subscribe(sync.replan);
       clockJumps.subscribe(sync.resubmit);
       timeStop.subscribe(sync.run);
+      permission.subscribe(sync.run);
     },
-    askPermission: () =>
-      scheduler.requestPermission().then(sync.run, toasts.errorHandler('permission')),
     sendTest: () => sendTest().catch(toasts.errorHandler('testAlert')),
     preview: (sound) => void speaker.preview(sound),
     clearDelivered,

@@ -3,7 +3,7 @@ import { alertsAfter, takeAlerts, WINDOW_SIZE } from '../../core/alertPlan';
 import type { AlertRules, PlannedAlert } from '../../core/alertPlan';
 import { candleAlertId, isCandleAlertId, TIME_STOP_ALERT_ID } from '../../core/alertRequest';
 import type { Timers } from '../../core/everySecond';
-import type { TimeframeId } from '../../core/timeframes';
+import type { AlertRequest } from '../../core/alertRequest';
 import { TIME_STOP_SOUND } from '../../core/timeStop';
 import type { TimeStop } from '../../core/timeStop';
 import { t } from '../../i18n';
@@ -14,20 +14,20 @@ function titleOf({ timeframeId: timeframe, offsetSec: seconds }: PlannedAlert): 
   return t(seconds === 0 ? 'alert.closed' : 'alert.closesIn', { timeframe, seconds });
 }
 
+export function candleRequest(alert: PlannedAlert): AlertRequest {
+  const { fireAt, sound } = alert;
+  return { notificationId: candleAlertId(fireAt), fireAt, title: titleOf(alert), sound };
+}
+
 export function candleLane(rules: Readable<AlertRules>): AlertLane {
   return {
     capacity: WINDOW_SIZE,
     owns: isCandleAlertId,
-    wanted(afterMs, limit) {
-      const titles: Partial<Record<TimeframeId, string>> = {};
-      return takeAlerts(alertsAfter(rules.get(), afterMs, 'system'), limit).map((alert, index) => ({
-        notificationId: candleAlertId(alert.fireAt),
-        fireAt: alert.fireAt,
-        title: (titles[alert.timeframeId] ??= titleOf(alert)),
+    wanted: (afterMs, limit) =>
+      takeAlerts(alertsAfter(rules.get(), afterMs, 'system'), limit).map((alert, index) => ({
+        ...candleRequest(alert),
         body: index === limit - 1 ? t('alert.last') : undefined,
-        sound: alert.sound,
-      }));
-    },
+      })),
   };
 }
 

@@ -1,11 +1,11 @@
 import { diffLane } from '../../core/alertDiff';
 import type { AlertLane, LaneDiff } from '../../core/alertDiff';
 import type { AlertRequest } from '../../core/alertRequest';
-import type { Permission } from '../../services/scheduler/AlertScheduler';
 import type { Services } from '../../services/Services';
 import { createStore } from '../store';
 import type { Readable } from '../store';
 import { describeCause } from '../toasts';
+import type { PermissionStore } from './permission';
 
 /** Tries in a row before a pass gives up. A background launch gets no later one. */
 const ATTEMPTS = 3;
@@ -23,8 +23,6 @@ export interface SyncReport {
 
 export interface AlertSync {
   report: Readable<SyncReport>;
-  /** Null until it has been read. */
-  permission: Readable<Permission | null>;
   /** Resolves once the system matches the latest state, or the pass has given up. */
   run(): Promise<void>;
   runIfDue(): void;
@@ -40,10 +38,10 @@ const UPDATING: SyncReport = { phase: 'updating', confirmed: [] };
 export function createAlertSync(
   { clock, scheduler }: Services,
   lanes: AlertLane[],
+  permission: PermissionStore,
   checkClock: () => void,
 ): AlertSync {
   const report = createStore(UPDATING);
-  const permission = createStore<Permission | null>(null);
   let submitted = new Set<string>();
   let running: Promise<void> | null = null;
   let attemptsLeft = 0;
@@ -59,11 +57,7 @@ export function createAlertSync(
   }
 
   async function readPending(): Promise<AlertRequest[]> {
-    const [status, pending] = await Promise.all([
-      scheduler.permissionStatus(),
-      scheduler.listPending(),
-    ]);
-    permission.set(status);
+    const [pending] = await Promise.all([scheduler.listPending(), permission.refresh()]);
     const listed = new Set(pending.map((request) => request.notificationId));
     submitted = new Set([...submitted].filter((id) => listed.has(id)));
     return pending;
@@ -142,7 +136,6 @@ export function createAlertSync(
 
   return {
     report,
-    permission,
     run,
     runIfDue() {
       if (!running && clock.now() >= dueAt) void run();

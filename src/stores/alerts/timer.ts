@@ -1,24 +1,24 @@
 import { alertsDue } from '../../core/alertPlan';
 import type { AlertRules } from '../../core/alertPlan';
-import { candleAlertId, ringKey } from '../../core/alertRequest';
+import { candleRequest } from './lanes';
 import type { Permission } from '../../services/scheduler/AlertScheduler';
-import type { Services } from '../../services/Services';
+import type { Timers } from '../../core/everySecond';
 import type { Readable } from '../store';
-import type { RingGate } from './ringGate';
+import type { Ringer } from './ringer';
 
 /** Short mode's route: 1m and 5m ring from the ticker and never reach the system. */
-export interface InAppRinger {
+export interface AlertTimer {
   ringDue(): void;
   /** Forgets the time spent away, so that nothing from it is replayed. */
   skipToNow(): void;
 }
 
-export function createInAppRinger(
-  { clock, speaker }: Services,
+export function createAlertTimer(
+  clock: Timers,
   rules: Readable<AlertRules>,
   permission: Readable<Permission | null>,
-  mayRing: RingGate,
-): InAppRinger {
+  ringer: Ringer,
+): AlertTimer {
   let checkedUntil = clock.now();
 
   return {
@@ -28,8 +28,7 @@ export function createInAppRinger(
       const since = checkedUntil;
       checkedUntil = clock.now();
       for (const due of alertsDue(rules.get(), since, checkedUntil)) {
-        const alert = { notificationId: candleAlertId(due.fireAt), fireAt: due.fireAt };
-        if (due.route === 'app' && mayRing(alert)) void speaker.ring(ringKey(alert), due.sound);
+        if (due.route === 'app') void ringer.ring(candleRequest(due), 'app');
       }
     },
     skipToNow() {

@@ -97,3 +97,18 @@ test('a refusal shows as disabled and a second tap opens the settings; other fai
   expect(live.refused.get()).toBe(false);
   expect(phone.app.toasts.current.get().cause).toBe(factory.error);
 });
+
+test('a refused restart in the last hour is forgotten on return', async () => {
+  const { factory, phone, live } = await open();
+  await live.press();
+  await phone.leave();
+  await phone.clock.advance(7.5 * HOUR);
+  await phone.return();
+  factory.error = 'Live Activities are not supported on this device';
+  await live.press();
+  expect(live.refused.get()).toBe(true);
+  await phone.leave();
+  factory.error = null;
+  await phone.return();
+  expect([live.refused.get(), live.activity.get().state]).toEqual([false, 'expired']);
+});

@@ -8,9 +8,6 @@ function staleDate({ change }: LiveContent): Date | undefined {
 }
 
 export function createPhoneLiveClock(factory: LiveActivityFactory<LiveContent>): LiveClock {
-  // iOS reveals that Live Activities are switched off only by refusing to start one.
-  let refused = false;
-
   async function end(): Promise<void> {
     await Promise.all(factory.getInstances().map((activity) => activity.end('immediate')));
   }
@@ -21,11 +18,10 @@ export function createPhoneLiveClock(factory: LiveActivityFactory<LiveContent>):
       await end();
       try {
         const activity = factory.start(content, undefined, staleDate(content));
-        refused = false;
         return { activityId: activity.getId() };
       } catch (cause) {
-        refused = String(cause).includes('not supported');
-        if (refused) return 'disabled';
+        // iOS reveals that Live Activities are switched off only by refusing to start one.
+        if (String(cause).includes('not supported')) return 'disabled';
         throw cause;
       }
     },
@@ -34,9 +30,6 @@ export function createPhoneLiveClock(factory: LiveActivityFactory<LiveContent>):
       await Promise.all(activities.map((activity) => activity.update(content, staleDate(content))));
     },
     end,
-    async status() {
-      if (refused) return 'disabled';
-      return factory.getInstances().length > 0 ? 'running' : 'expired';
-    },
+    status: async () => (factory.getInstances().length > 0 ? 'running' : 'expired'),
   };
 }

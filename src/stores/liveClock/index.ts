@@ -45,7 +45,7 @@ export function createLiveClockStore(
     const { startedAt, state: stored } = activity.get();
     if (stored !== 'running') return;
     const status = await liveClock.status(startedAt);
-    refused.set(status === 'disabled');
+    if (status === 'disabled') refused.set(true);
     if (status === 'running' && state() !== 'expired') await liveClock.update(content(startedAt));
     else activity.set({ activityId: null, startedAt, state: 'expired' });
   });

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import type { ErrorInfo, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { FallbackProps } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
@@ -27,6 +27,10 @@ import { ReducedMotionContext, useSystemReducedMotion } from '../ui/motion';
 import { Tabs } from './Tabs';
 
 const ABOVE_TAB_BAR = 96;
+
+function logCrash(error: unknown, { componentStack }: ErrorInfo): void {
+  console.error(error instanceof Error ? error.stack : error, componentStack);
+}
 
 // The stores live outside React, so they and the alerts run on while the screens are rebuilt.
 function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactElement {
@@ -87,7 +91,7 @@ export function Root({ app }: { app: App }): ReactElement {
           <ReducedMotionContext value={useSystemReducedMotion()}>
             <AppContext value={app}>
               <Theme>
-                <ErrorBoundary FallbackComponent={Crashed}>
+                <ErrorBoundary FallbackComponent={Crashed} onError={logCrash}>
                   <Content />
                 </ErrorBoundary>
               </Theme>

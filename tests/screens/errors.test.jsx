@@ -33,6 +33,10 @@ test('a crash offers a restart and leaves the scheduled alerts alone', async () 
   });
   await user.press('tab-settings');
   expect(screen.getByText('broken screen')).toBeOnTheScreen();
+  expect(logged).toHaveBeenCalledWith(
+    expect.stringMatching(/broken screen\n\s+at /),
+    expect.stringContaining('SettingsScreen'),
+  );
   [broken, logged].forEach((spy) => spy.mockRestore());
 
   await user.pressText('Restart');

@@ -18,8 +18,10 @@ import { MONO_FONT } from './src/theme';
 
 const clock = createSystemClock();
 
-// Started as the bundle loads, because a background launch mounts no component.
-const app = startApp({
+// Started as the bundle loads, because a background launch mounts no component. It is exported
+// because Fast Refresh reruns a file that exports only components, which would start a second app;
+// with this export a change to the stores reloads the page instead.
+export const app = startApp({
   // Only browsers know `onLine`; on a phone the demo store is always within reach.
   billing: createLocalBilling(systemStorage, clock, () => navigator.onLine !== false),
   clock,

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { ErrorInfo, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -61,7 +62,7 @@ function Content(): ReactElement | null {
   const app = useApp();
   const loading = useStore(app.loading);
   const onboarded = useSetting('onboarded');
-  const dark = useSetting('darkBg');
+  const barContent = useSetting('darkBg') ? 'light' : 'dark';
 
   if (loading.phase === 'loading') return null;
   if (loading.phase === 'failed') {
@@ -76,7 +77,8 @@ function Content(): ReactElement | null {
   }
   return (
     <>
-      <StatusBar style={dark ? 'light' : 'dark'} />
+      <StatusBar style={barContent} />
+      <NavigationBar style={barContent} />
       {onboarded ? <Tabs /> : <OnboardingScreen />}
       <Overlay />
     </>

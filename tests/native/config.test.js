@@ -75,3 +75,32 @@ test('the four sounds differ', () => {
     new Set(SOUNDS.map((name) => readFileSync(`assets/sounds/${name}.wav`, 'base64'))).size,
   ).toBe(4);
 });
+
+test('iOS starts from a scene, without which a build on the iOS 27 SDK stops at launch', () => {
+  expect(read('ios/CandleClose/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]+UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+  );
+  const delegate = read('ios/CandleClose/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+});
+
+test('the privacy manifest gives the reason for the app group’s defaults', () => {
+  expect(read('ios/CandleClose/PrivacyInfo.xcprivacy')).toMatch(
+    /NSPrivacyAccessedAPICategoryUserDefaults[^]+<string>1C8F\.1</,
+  );
+});
+
+test('both projects take their build numbers from app.json', () => {
+  const { ios, android } = JSON.parse(read('app.json')).expo;
+  expect(read('ios/CandleClose/Info.plist')).toMatch(
+    new RegExp(`CFBundleVersion</key>\\s*<string>${ios.buildNumber}<`),
+  );
+  expect(read('android/app/build.gradle')).toContain(`versionCode ${android.versionCode}\n`);
+});
+
+test('Android’s navigation bar starts with light buttons over the app’s own background', () => {
+  const styles = read('android/app/src/main/res/values/styles.xml');
+  expect(styles).toMatch(/windowLightNavigationBar"[^>]*>false</);
+  expect(styles).toMatch(/enforceNavigationBarContrast"[^>]*>false</);
+});

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { NavigationBar } from 'expo-navigation-bar';
 import { AccessibilityInfo } from 'react-native';
 
 import { byId, maybe, openScreens } from '../support/screens';
@@ -147,4 +148,12 @@ test.each([
   expect(byId('silenced-banner')).toHaveTextContent(/will not be heard: Tick\./);
   await user.press('bell');
   expect(maybe('silenced-banner')).toBeNull();
+});
+
+test('Android’s navigation buttons follow the app’s theme', async () => {
+  const user = await openScreens();
+  const buttons = () => screen.UNSAFE_getByType(NavigationBar).props.style;
+  expect(buttons()).toBe('light');
+  await user.press('tab-appearance', 'dark-background');
+  expect(buttons()).toBe('dark');
 });

@@ -29,7 +29,7 @@ export const app = startApp({
   liveClock: createSystemLiveClock(clock),
   newId: uuid,
   scheduler: createSystemScheduler(clock),
-  speaker: createSystemSpeaker(),
+  speaker: createSystemSpeaker(clock),
   storage: systemStorage,
 });
 

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync } from 'expo-haptics';
 
@@ -28,7 +30,7 @@ function attached() {
   return {
     speaker,
     onError,
-    players: createAudioPlayer.mock.results.map((result) => result.value),
+    players: () => createAudioPlayer.mock.results.map((result) => result.value),
   };
 }
 
@@ -36,9 +38,11 @@ test('a ring plays its own file from the start, with a haptic, obeying the silen
   const { speaker, players } = attached();
   expect(await speaker.ring('key', 'pulse')).toBe('played');
   expect(
-    players.filter((player) => player.play.mock.calls.length).map((player) => player.file),
+    players()
+      .filter((player) => player.play.mock.calls.length)
+      .map((player) => player.file),
   ).toEqual([3]);
-  const { pause, seekTo } = players[2];
+  const { pause, seekTo } = players()[0];
   expect(seekTo).toHaveBeenCalledWith(0);
   expect(pause.mock.invocationCallOrder[0]).toBeLessThan(seekTo.mock.invocationCallOrder[0]);
   expect(notificationAsync).toHaveBeenCalledTimes(1);
@@ -50,8 +54,21 @@ test('a ring plays its own file from the start, with a haptic, obeying the silen
 
 test('a player that fails is reported, and the haptic still comes', async () => {
   const { speaker, players, onError } = attached();
-  players[0].seekTo.mockRejectedValue('no audio session');
+  speaker.prepare('tick');
+  await setImmediate();
+  players()[0].seekTo.mockRejectedValue('no audio session');
   expect(await speaker.ring('key', 'tick')).toBe('silent');
   expect(onError).toHaveBeenCalledWith('no audio session');
   expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('audio is left alone until a sound is needed, and its mode is then set once', async () => {
+  const { speaker, players } = attached();
+  await setImmediate();
+  expect([setAudioModeAsync.mock.calls, players()]).toEqual([[], []]);
+  speaker.prepare('wood');
+  await setImmediate();
+  expect(players()[0].play).not.toHaveBeenCalled();
+  await speaker.ring('key', 'wood');
+  expect([setAudioModeAsync.mock.calls.length, players().length]).toEqual([1, 1]);
 });

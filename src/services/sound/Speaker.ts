@@ -10,6 +10,8 @@ export interface SpeakerHooks {
 }
 
 export interface Speaker {
+  /** Loads a sound that will be needed in a moment, where sounds are not loaded from the start. */
+  prepare?(sound: SoundName): void;
   preview(sound: SoundName): Promise<unknown>;
   /** Plays an alert's sound, once among all open copies of the app. Failures go to the hooks. */
   ring(key: string, sound: SoundName): Promise<SoundOutcome>;

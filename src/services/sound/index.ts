@@ -1,30 +1,37 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import type { AudioPlayer } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-import { SOUNDS } from '../../core/timeframes';
 import type { SoundName } from '../../core/timeframes';
+import type { Clock } from '../clock/Clock';
 import { SOUND_FILES } from './files';
 import type { SoundOutcome, Speaker, SpeakerHooks } from './Speaker';
 
-export function createSystemSpeaker(): Speaker {
-  // Loaded ahead, so that a ring waits for no file.
-  const players = new Map(
-    SOUNDS.map((name) => [
-      name,
-      createAudioPlayer(SOUND_FILES[name], { keepAudioSessionActive: true }),
-    ]),
-  );
+/** Only the browser's version needs the clock. */
+export function createSystemSpeaker(_clock: Clock): Speaker {
+  const players: Partial<Record<SoundName, AudioPlayer>> = {};
+  let modeSet = false;
   let hooks: SpeakerHooks | undefined;
+
+  // Not at launch: on Android setting the mode turns the speakerphone on, even during a call.
+  async function load(sound: SoundName): Promise<AudioPlayer> {
+    if (!modeSet) {
+      await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+      modeSet = true;
+    }
+    players[sound] ??= createAudioPlayer(SOUND_FILES[sound], { keepAudioSessionActive: true });
+    return players[sound];
+  }
 
   async function play(sound: SoundName): Promise<SoundOutcome> {
     // The silent switch cannot be read from JavaScript, so every sound comes with a haptic.
     notificationAsync(NotificationFeedbackType.Warning).catch(hooks?.onError);
     try {
-      const player = players.get(sound);
+      const player = await load(sound);
       // On Android a finished player restarts on a seek alone, and only `play` checks the ringer.
-      player?.pause();
-      await player?.seekTo(0);
-      player?.play();
+      player.pause();
+      await player.seekTo(0);
+      player.play();
       return 'played';
     } catch (cause) {
       hooks?.onError(cause);
@@ -33,13 +40,11 @@ export function createSystemSpeaker(): Speaker {
   }
 
   return {
+    prepare: (sound) => void load(sound).catch(hooks?.onError),
     preview: play,
     ring: (_key, sound) => play(sound),
     attach(next) {
       hooks = next;
-      setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }).catch(
-        next.onError,
-      );
     },
   };
 }

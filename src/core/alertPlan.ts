@@ -1,9 +1,13 @@
 import { nextClose } from './candles';
 import { isShort } from './timeframes';
 import type { OffsetSec, SoundName, TimeframeConfig, TimeframeId } from './timeframes';
+import { DAY_MS } from './zones';
 
 /** iOS holds 64 requests; the rest are left for Time Stop and the test alert. */
 export const WINDOW_SIZE = 60;
+
+/** How far ahead planning looks. */
+export const HORIZON_MS = 365 * DAY_MS;
 
 export interface AlertSettings {
   alertsOn: boolean;
@@ -73,14 +77,14 @@ export function alertAt(rules: AlertRules, fireAt: number): PlannedAlert | null 
 export function* alertsAfter(
   rules: AlertRules,
   afterMs: number,
-  route?: Route,
+  { route, untilMs = afterMs + HORIZON_MS }: { route?: Route; untilMs?: number } = {},
 ): Generator<PlannedAlert, undefined> {
   const cursors = rules
     .filter((rule) => !route || rule.route === route)
     .map((rule) => ({ rule, at: nextFire(rule, afterMs) }));
   for (;;) {
     const fireAt = Math.min(...cursors.map(({ at }) => at));
-    if (fireAt === Infinity) return;
+    if (fireAt > untilMs) return;
     const alert = alertAt(rules, fireAt);
     if (alert && (!route || alert.route === route)) yield alert;
     for (const cursor of cursors) {
@@ -89,36 +93,25 @@ export function* alertsAfter(
   }
 }
 
-/** The first `count` alerts, or fewer if they end or pass `untilMs`. */
-export function takeAlerts(
-  alerts: Iterable<PlannedAlert>,
-  count: number,
-  untilMs = Infinity,
-): PlannedAlert[] {
+/** The first `count` alerts, or all of them if there are fewer. */
+export function takeAlerts(alerts: Iterable<PlannedAlert>, count: number): PlannedAlert[] {
   const taken: PlannedAlert[] = [];
-  for (const alert of alerts) {
-    if (taken.length >= count || alert.fireAt > untilMs) break;
-    taken.push(alert);
-  }
+  for (const alert of alerts) if (taken.push(alert) >= count) break;
   return taken;
 }
 
 /** The rolling window: the nearest alerts after `nowMs` that the system must hold. */
+export function planWindow(rules: AlertRules, nowMs: number): PlannedAlert[] {
+  return takeAlerts(alertsAfter(rules, nowMs, { route: 'system' }), WINDOW_SIZE);
+}
+
+/** The rolling window, straight from the user's choices. */
 export function planAlerts(
   timeframes: readonly TimeframeConfig[],
   settings: AlertSettings,
   nowMs: number,
 ): PlannedAlert[] {
-  return takeAlerts(alertsAfter(alertRules(timeframes, settings), nowMs, 'system'), WINDOW_SIZE);
-}
-
-/** An alert that the app rings by its own timer is dropped when it is later than this. */
-export const TIMER_TOLERANCE_MS = 2000;
-
-/** The alerts that came due after `sinceMs` and that the app's timer may still ring at `nowMs`. */
-export function alertsDue(rules: AlertRules, sinceMs: number, nowMs: number): PlannedAlert[] {
-  const afterMs = Math.max(sinceMs, nowMs - TIMER_TOLERANCE_MS - 1);
-  return takeAlerts(alertsAfter(rules, afterMs), Infinity, nowMs);
+  return planWindow(alertRules(timeframes, settings), nowMs);
 }
 
 /** Where the window would end with short mode on, or null when that would gain nothing. */

@@ -12,6 +12,9 @@ export interface AlertRequest {
 /** How long after its time an alert may still be on its way from the system. */
 export const DELIVERY_GRACE_MS = 10_000;
 
+/** Changing a request this close to its ring races the delivery, and can lose or double it. */
+export const RACE_MS = 2000;
+
 const CANDLE_PREFIX = 'candle-';
 
 /** One id for every Time Stop, so that a new deadline replaces the old one in a single call. */
@@ -34,4 +37,18 @@ export function ringKey(alert: Pick<AlertRequest, 'notificationId' | 'fireAt'>):
 
 export function byFireAt(a: AlertRequest, b: AlertRequest): number {
   return a.fireAt - b.fireAt;
+}
+
+/** The request's first ring after `afterMs`, or Infinity if it has none. */
+export function nextRing({ fireAt }: AlertRequest, afterMs: number): number {
+  return fireAt > afterMs ? fireAt : Infinity;
+}
+
+export function ringsAt(request: AlertRequest, at: number): boolean {
+  return nextRing(request, at - 1) === at;
+}
+
+/** Whether the two ring at the same times with the same title and sound. The body may differ. */
+export function sameTrigger(a: AlertRequest, b: AlertRequest): boolean {
+  return a.fireAt === b.fireAt && a.title === b.title && a.sound === b.sound;
 }

@@ -60,6 +60,12 @@ export function addMinute(timer: TimeStop): TimeStop {
   return { ...timer, durationSec, deadline };
 }
 
+/** The same timer, by a clock that has been set back this much. */
+export function moveBack(timer: TimeStop, byMs: number): TimeStop {
+  const shiftMs = Math.round(byMs / 1000) * 1000;
+  return { ...timer, startedAt: timer.startedAt - shiftMs, deadline: timer.deadline - shiftMs };
+}
+
 export function finishIfDue(timer: TimeStop, nowMs: number): TimeStop {
   return timer.state === 'running' && nowMs >= timer.deadline ? { ...timer, state: 'done' } : timer;
 }

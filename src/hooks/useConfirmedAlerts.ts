@@ -1,11 +1,20 @@
+import { useMemo } from 'react';
+
+import { planWindow } from '../core/alertPlan';
 import type { PlannedAlert } from '../core/alertPlan';
 import { useApp } from './useApp';
 import { useStore } from './useStore';
 import { useTick } from './useTick';
 
-/** The confirmed alerts, less any that have rung since the system's list was last read. */
+/** The coming alerts that the system has been seen to hold. */
 export function useConfirmedAlerts(): PlannedAlert[] {
-  const confirmed = useStore(useApp().alerts.confirmed);
+  const { alerts, ticker } = useApp();
+  const rules = useStore(alerts.rules);
+  const { confirmedUntil } = useStore(alerts.sync.report);
+  const confirmed = useMemo(
+    () => planWindow(rules, ticker.get()).filter(({ fireAt }) => fireAt <= confirmedUntil.candles),
+    [rules, ticker, confirmedUntil],
+  );
   const first = useTick((now) => confirmed.findIndex((alert) => alert.fireAt > now));
   return first < 0 ? [] : confirmed.slice(first);
 }

@@ -1,3 +1,4 @@
+import { everySecond } from '../core/everySecond';
 import type { Settings } from '../core/settings';
 import type { Edit } from '../core/tier';
 import type { Services } from '../services/Services';
@@ -59,8 +60,15 @@ export function startApp(services: Services): App {
   const entitlement = createEntitlement(services, records.entitlement, preferences, toasts);
   const upgrade = createUpgrade(services, entitlement, preferences, toasts);
   const timeStop = createTimeStop(services, records.timeStop);
-  const alerts = createAlerts(services, preferences, timeStop.timer, watch, toasts);
+  const alerts = createAlerts(services, {
+    preferences,
+    timeStop: timeStop.timer,
+    foreground,
+    watch,
+    toasts,
+  });
   const live = createLiveClockStore(services, records.liveActivity, preferences, watch, toasts);
+  let stopHiddenTicks: (() => void) | undefined;
 
   function showNow(): void {
     if (foreground.get()) ticker.run();
@@ -68,8 +76,9 @@ export function startApp(services: Services): App {
 
   function onTick(): void {
     watch.checkClock();
-    alerts.timer.ringDue();
-    timeStop.finishIfDue();
+    if (foreground.get()) alerts.timer.ringDueCandles();
+    timeStop.refresh();
+    alerts.timer.ringDueTimeStop();
     entitlement.checkIfExpired();
     watch.refreshIfDue();
     alerts.sync.runIfDue();
@@ -77,17 +86,22 @@ export function startApp(services: Services): App {
 
   function onPresenceChange(): void {
     watch.checkClock();
+    timeStop.refresh();
     if (!foreground.get()) alerts.timer.skipToNow();
     foreground.set(device.isForeground());
-    if (!foreground.get()) return ticker.pause();
+    stopHiddenTicks?.();
+    if (!foreground.get()) {
+      // No system stands behind a hidden page, so it must go on watching the clock itself.
+      if (alerts.needsOpenPage) stopHiddenTicks = everySecond(clock, onTick);
+      return ticker.pause();
+    }
 
     watch.refresh();
     ticker.run();
-    timeStop.finishIfDue();
     records.retrySaves();
     void entitlement.check();
-    void alerts.sync.run();
-    void alerts.readSilenced();
+    // Afterwards, so that its calls hold up no alert.
+    void alerts.sync.run().then(alerts.readSilenced);
     void alerts.clearDelivered(0);
     void live.refresh();
   }
@@ -144,12 +158,13 @@ export function startApp(services: Services): App {
       openSettings && (() => void openSettings().catch(toasts.errorHandler('settings'))),
     retryLoad,
     retrySaves: records.retrySaves,
-    // It leaves the plan alone: a lapse here would end promised alerts with nobody to tell.
+    // The entitlement is not checked: a lapse here would end alerts with nobody there to be told.
     async refill() {
       retryLoad();
       await loaded;
       if (loading.get().phase !== 'ready') return false;
       watch.refresh();
+      timeStop.refresh();
       await Promise.all([alerts.sync.run(), alerts.clearDelivered(1)]);
       return alerts.sync.report.get().phase === 'settled';
     },

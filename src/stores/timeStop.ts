@@ -1,6 +1,7 @@
-import { addMinute, beginTimeStop, finishIfDue, NO_TIME_STOP } from '../core/timeStop';
+import { addMinute, beginTimeStop, finishIfDue, moveBack, NO_TIME_STOP } from '../core/timeStop';
 import type { TimeStop } from '../core/timeStop';
 import type { Services } from '../services/Services';
+import { JUMP_MS } from './deviceWatch';
 import type { Readable, Store } from './store';
 
 export interface TimeStopStore {
@@ -10,17 +11,30 @@ export interface TimeStopStore {
   addMinute(): void;
   cancel(): void;
   dismissExit(): void;
-  finishIfDue(): void;
+  /** Follows a clock that was set back, and ends a timer whose time is up. */
+  refresh(): void;
 }
 
 export function createTimeStop({ clock, newId }: Services, timer: Store<TimeStop>): TimeStopStore {
-  const current = (): TimeStop => finishIfDue(timer.get(), clock.now());
+  const endUptime = (): number => timer.get().deadline - clock.now() + clock.uptime();
+  // Setting the clock does not move the uptime, so this tells when time left has grown.
+  let latestEnd = Infinity;
+  timer.subscribe(() => (latestEnd = endUptime()));
+
+  function current(): TimeStop {
+    const stored = timer.get();
+    if (stored.state !== 'running') return stored;
+    latestEnd = Math.min(latestEnd, endUptime());
+    const grownMs = endUptime() - latestEnd;
+    return finishIfDue(grownMs > JUMP_MS ? moveBack(stored, grownMs) : stored, clock.now());
+  }
+
   return {
     timer,
     start: (durationSec) => timer.set(beginTimeStop(newId(), durationSec, clock.now())),
     addMinute: () => timer.set(addMinute(current())),
     cancel: () => timer.set({ ...timer.get(), state: 'cancelled', notificationId: null }),
     dismissExit: () => timer.set(NO_TIME_STOP),
-    finishIfDue: () => timer.set(current()),
+    refresh: () => timer.set(current()),
   };
 }

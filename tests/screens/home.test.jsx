@@ -139,6 +139,9 @@ test('the live chip says when the system refuses', async () => {
 test.each([
   ['ios', (system) => (system.allowsSound = false)],
   ['android', (system) => (system.channels.get('alert-tick-v1').importance = 2)],
+  ['android', (system) => (system.channels.get('alert-tick-v1').sound = null)],
+  ['android', (system) => (system.interruptionFilter = 2)],
+  ['android', (system) => (system.interruptionFilter = 4)],
 ])('on %s Home says when system settings mute a sound that is in use', async (os, mute) => {
   const user = await openScreens({ os });
   expect(maybe('silenced-banner')).toBeNull();

@@ -67,7 +67,8 @@ test('a candle request whose data is unreadable is written again', async () => {
 test.each(['ios', 'android'])(
   'on %s an alert rings in the foreground even if the app could not load',
   async (os) => {
-    const phone = await openPhone({ os, at: '12:59:58' });
+    const phone = await openPhone({ os, at: '12:59:50' });
+    await phone.clock.advance(8000);
     phone.diskFails = () => true;
     await phone.launch();
     await phone.clock.advance(5000);
@@ -82,4 +83,16 @@ test('a return after a sleep, which stops the uptime, rewrites the window and lo
   phone.process.sleep(HOUR / 4);
   await phone.return();
   expect(phone.system.writes.map((write) => write.call)).toEqual(Array(60).fill('schedule'));
+});
+
+test('a channel that may override Do Not Disturb is muted only by its stricter modes', async () => {
+  const phone = await openPhone({ os: 'android' });
+  phone.system.channels.get('alert-bell-v1').bypassDnd = true;
+  const muted = [];
+  for (const filter of [1, 2, 3]) {
+    phone.system.interruptionFilter = filter;
+    await phone.return();
+    muted.push(phone.app.alerts.silenced.get().join());
+  }
+  expect(muted).toEqual(['', 'tick,pulse,wood', 'tick,bell,pulse,wood']);
 });

@@ -1,264 +1,292 @@
-import { PERIODS, walkAlerts } from '../support/oracle';
+import { nextMatch } from '../support/fakeCalendar';
+import { ANDROID_DELIVERED_CAP } from '../support/fakeNotifications';
+import { createDues } from './dues';
+import { createChoiceReader } from './storedChoices';
 
 /** The fake system delivers up to 1 s late, and a tick may add a moment. */
 const ON_TIME_MS = 1100;
 
-/** A clock set back by less than this repeats no alert. */
-const REPEAT_MS = 31_000;
+/** The open app gives a Time Stop's doubtful request 2 s before it rings the timer itself. */
+const OWN_TIME_STOP_MS = 3100;
+
+/** How long a debt stays open. A clock set back by less than this repeats no alert. */
+const MEMORY_MS = 31_000;
 
 const iso = (ms) => new Date(ms).toISOString();
-const timeframeIn = (title) => title.match(/^\d+[mHD]/)?.[0];
+const isCandle = (id) => id.startsWith('candle');
+const count = (tally, cause) => void (tally[cause] = (tally[cause] ?? 0) + 1);
 
 /**
- * Watches a phone as its user would. It notes what the screen promises, works out from the oracle
- * what that promise owes, and compares the two with what really rang.
+ * Watches a phone as its user would. Every alert that the stored settings imply is a debt. One that
+ * does not ring on time is a fault, unless a cause outside the app's reach explains it.
  */
 export function createAuditor(phone) {
-  const { clock, system } = phone;
+  const { clock, system, os } = phone;
+  const readChoices = createChoiceReader(phone);
+  const dues = createDues(phone, os);
   const faults = {
     missed: [],
     doubled: [],
-    wrongInstant: [],
+    mistimed: [],
     unwanted: [],
-    touched: [],
-    shortWindow: [],
+    silentEnd: [],
+    timeStopGrew: [],
   };
-  const totals = { owed: 0, rings: 0, timeStops: 0, afterUnseenClockChange: 0 };
-  const promises = { window: null, inApp: null, timeStop: null };
+  /** `lost` are expected alerts that did not ring on time; `stray` are rings that nobody expected. */
+  const totals = { expected: 0, onTime: 0, timeStops: 0, lost: {}, stray: {}, unmarkedEnds: 0 };
+
+  let choices = readChoices();
+  let seen = { wallMs: clock.now(), process: null, foreground: false };
+  let debts = [];
+  let rings = [];
+  /** Things that happened to the phone or the app: { uptime, cause }. */
+  let events = [];
   const rungInstants = new Set();
-  let owed = [];
-  let recentRings = [];
-  let seen = {};
-  let settledChoices = null;
-  let timeStopMayChange = true;
-  let clockChange = { uptime: -1, noticed: true, repairedAt: 0, repaired: true };
+  let outage = null;
+  let lastCall;
+  let uncleared = 0;
+  let timeStopSawClockChange = false;
+  let timeStopEnd = null;
 
-  /** Moves what a promise has come to owe by now into `owed`. */
-  function accrue(promise) {
-    if (!promise) return;
-    const untilMs = Math.min(promise.untilMs, clock.now());
-    for (const alert of promise.alerts(promise.afterMs, untilMs)) {
-      owed.push({ ...alert, uptime: clock.uptime() - (clock.now() - alert.fireAt) });
-    }
-    promise.afterMs = Math.max(promise.afterMs, untilMs);
+  const note = (cause) => events.push({ uptime: clock.uptime(), cause });
+  const eventBetween = (from, to, ...causes) =>
+    events.find(({ uptime, cause }) => uptime >= from && uptime <= to && causes.includes(cause))
+      ?.cause;
+  const hindrance = ({ fireAt, isTimeStop }) =>
+    system.hindered.findLast(
+      (one) =>
+        one.fireAt === fireAt &&
+        isCandle(one.id) !== isTimeStop &&
+        // The app is to blame for a pile that it has had time to clear.
+        (one.cause !== 'deliveredCap' || uncleared >= ANDROID_DELIVERED_CAP - 3),
+    )?.cause;
+
+  function owe(debt, excuse) {
+    const uptime = clock.uptime() - Math.max(0, clock.now() - debt.fireAt);
+    debts.push({ uptime, ...debt, excuse: outage === 'stall' ? excuse : (outage ?? excuse) });
   }
 
-  function replace(kind, next) {
-    accrue(promises[kind]);
-    // What the user turns off in the second that it is being delivered is not owed.
-    if (promises[kind] && promises[kind].key !== next?.key) {
-      owed = owed.filter((due) => due.kind !== kind || clock.uptime() - due.uptime > ON_TIME_MS);
+  function oweCandles(afterMs) {
+    for (const alert of choices.walk(afterMs, { untilMs: clock.now(), route: 'any' })) {
+      if (alert.route === 'app' && !seen.foreground) continue;
+      const ownExcuse = dues.hasStarted() ? null : dues.excuse;
+      const excuse = alert.route === 'app' ? ownExcuse : dues.excuseFor(choices, alert.fireAt);
+      const allowed = system.permission === 'granted';
+      owe({ ...alert, isTimeStop: false }, allowed ? excuse : 'permissionOff');
     }
-    promises[kind] = next;
   }
 
-  const candlePromise = (kind, choices, afterMs, untilMs) => ({
-    key: choices.key,
-    afterMs,
-    untilMs,
-    alerts: (from, to) =>
-      walkAlerts(choices.timeframes, choices.settings, from, {
-        untilMs: to,
-        route: kind === 'inApp' ? 'app' : 'system',
-      }).map((alert) => ({ ...alert, kind })),
-  });
-
-  function readChoices({ preferences }) {
-    const [timeframes, settings] = [preferences.timeframes.get(), preferences.settings.get()];
-    const on = timeframes
-      .filter((row) => row.enabled)
-      .map((row) => [row.id, row.offsetSec, row.sound]);
-    return { timeframes, settings, key: [settings.alertsOn, settings.shortMode, on].join() };
+  function oweTimeStop(afterMs, extra) {
+    const { state, deadline: fireAt } = choices.timeStop ?? {};
+    if (state !== 'running' || fireAt <= afterMs || fireAt > clock.now()) return;
+    const allowed = system.permission === 'granted';
+    const bySystem = allowed && dues.timeStopOwed;
+    const debt = { fireAt, isTimeStop: true, sound: 'bell', needsOpenApp: !bySystem, ...extra };
+    const excuse = timeStopSawClockChange ? 'clockChanged' : dues.excuse;
+    owe(debt, bySystem || seen.foreground ? null : allowed ? excuse : 'permissionOff');
   }
 
-  function notePromises(app, report, isNewReport) {
-    const choices = readChoices(app);
-    const coming = app.alerts.confirmed.get();
-    const timer = app.timeStop.timer.get();
-    const trusted = clockChange.noticed && system.permission === 'granted';
-
-    if (coming.length > 0 && trusted) {
-      const afterMs = Math.max(
-        coming[0].fireAt - 1,
-        promises.window ? Math.min(clock.now(), promises.window.untilMs) : clock.now(),
-      );
-      replace('window', candlePromise('window', choices, afterMs, coming.at(-1).fireAt));
-    } else if (promises.window?.key !== choices.key) {
-      // With the same choices an earlier promise stands, through a relaunch too.
-      replace('window', null);
-    }
-
-    const ringing = phone.inForeground && trusted && app.alerts.permission.get() === 'granted';
-    replace('inApp', ringing ? candlePromise('inApp', choices, clock.now(), Infinity) : null);
-
-    const { deadline: fireAt, state } = timer;
-    const isSet = report.confirmed.some(
-      (alert) => alert.notificationId === 'time-stop' && alert.fireAt === fireAt,
-    );
-    if (
-      promises.timeStop &&
-      (promises.timeStop.key !== fireAt || !['running', 'done'].includes(state))
-    ) {
-      replace('timeStop', null);
-    }
-    if (!promises.timeStop && isSet && trusted && state === 'running') {
-      const alerts = (from, to) =>
-        from < fireAt && fireAt <= to ? [{ kind: 'timeStop', fireAt, sound: 'bell' }] : [];
-      replace('timeStop', { key: fireAt, afterMs: clock.now(), untilMs: fireAt, alerts });
-    }
-
-    if (report.phase !== 'settled') settledChoices = null;
-    else if (isNewReport && trusted) noteSettled(choices, coming);
-  }
-
-  function noteSettled(choices, coming) {
-    settledChoices = { ...choices, uptime: clock.uptime() };
-    timeStopMayChange = false;
-    if (!clockChange.repaired)
-      Object.assign(clockChange, { repaired: true, repairedAt: clock.now() });
-
-    // A promise must also be worth having: it starts with the next alert and fills the window.
-    const untilMs = coming[0]?.fireAt ?? Infinity;
-    const [first] = walkAlerts(choices.timeframes, choices.settings, clock.now() + 2000, {
-      untilMs,
-      limit: 1,
-    });
-    if (first && (first.fireAt < untilMs || coming.length < 56))
-      faults.shortWindow.push(iso(clock.now()));
-  }
-
-  function judgeNotification(ring) {
-    const { id, title, fireAt, at } = ring;
-    const label = `${title} for ${iso(fireAt)} at ${iso(at)}`;
-    // Set before a clock change that the app has had no chance to put right. An open app can
-    // still silence one that is far off.
-    const beyondReach =
-      (!ring.inApp || (at >= fireAt - 500 && at <= fireAt + 10_000)) &&
-      ring.setAtUptime <= clockChange.uptime &&
-      (!clockChange.repaired || Math.abs(fireAt - clockChange.repairedAt) <= 10_000);
-    if (beyondReach && (at < fireAt || at - fireAt > ON_TIME_MS)) {
-      totals.afterUnseenClockChange++;
-      return false;
-    }
-    if (at < fireAt || at - fireAt > ON_TIME_MS) faults.wrongInstant.push(label);
-    if (id === 'time-stop') return true;
-
-    const secondsBefore = Number(title.slice(timeframeIn(title).length).match(/\d+/)?.[0] ?? 0);
-    if ((fireAt / 1000 + secondsBefore) % PERIODS[timeframeIn(title)] !== 0)
-      faults.wrongInstant.push(label);
-    if (settledChoices && settledChoices.uptime < ring.uptime) {
-      const { timeframes, settings } = settledChoices;
-      if (walkAlerts(timeframes, settings, fireAt - 1, { untilMs: fireAt }).length === 0)
-        faults.unwanted.push(label);
-    }
-    return true;
-  }
-
-  function noteRing(ring) {
+  function hear(ring) {
     const instant = `${ring.isTimeStop} ${ring.fireAt}`;
-    if (rungInstants.has(instant)) faults.doubled.push(`${instant} at ${iso(ring.at)}`);
+    const label = `${ring.title ?? 'in app'} for ${iso(ring.fireAt)} at ${iso(ring.at)}`;
+    const lateMs = ring.at - ring.fireAt;
+    if (rungInstants.has(instant)) faults.doubled.push(label);
     rungInstants.add(instant);
-    recentRings.push(ring);
-    totals.rings++;
+    rings.push(ring);
+    if (ring.title) uncleared++;
+
+    if (lateMs < 0 || lateMs > (ring.isTimeStop && !ring.title ? OWN_TIME_STOP_MS : ON_TIME_MS)) {
+      const cause =
+        hindrance(ring) ??
+        eventBetween(ring.uptime - 2 * OWN_TIME_STOP_MS, ring.uptime, 'clockChanged', 'stall') ??
+        (ring.isTimeStop && timeStopSawClockChange && 'clockChanged');
+      if (!cause) faults.mistimed.push(label);
+      else if (cause === 'clockChanged') count(totals.stray, cause);
+    } else if (ring.isTimeStop) {
+      if (ring.fireAt !== choices.timeStop?.deadline) count(totals.stray, dues.excuse);
+    } else {
+      const route = ring.title && !seen.foreground ? 'system' : 'any';
+      if (choices.walk(ring.fireAt - 1, { untilMs: ring.fireAt, route }).length > 0) return;
+      if (dues.isSettledAt(ring.fireAt)) faults.unwanted.push(label);
+      else count(totals.stray, dues.excuse);
+    }
   }
 
-  function noteRings() {
-    for (const ring of system.rings.splice(0).filter(judgeNotification)) {
+  function listen() {
+    for (const ring of system.rings.splice(0)) {
+      const [timeframeId] = ring.title.match(/^\d+[mHD]/) ?? [];
       const sound = ring.sound?.replace('.wav', '');
-      noteRing({
-        ...ring,
-        sound,
-        isTimeStop: ring.id === 'time-stop',
-        timeframeId: timeframeIn(ring.title),
-      });
+      hear({ ...ring, sound, timeframeId, isTimeStop: !isCandle(ring.id) });
     }
     for (const ring of phone.played.splice(0)) {
-      const fireAt = Number(ring.key.split('@')[1]);
-      if (ring.at < fireAt || ring.at - fireAt > 2000)
-        faults.wrongInstant.push(`in app at ${iso(ring.at)}`);
-      noteRing({ ...ring, fireAt, isTimeStop: false });
+      hear({ ...ring, fireAt: Number(ring.key.split('@')[1]), isTimeStop: !isCandle(ring.key) });
     }
   }
 
-  function look() {
-    noteRings();
-    const { app } = phone;
-    const ready = app?.loading.get().phase === 'ready';
-    const view = ready
-      ? {
-          report: app.alerts.sync.report.get(),
-          timeframes: app.preferences.timeframes.get(),
-          settings: app.preferences.settings.get(),
-          timer: app.timeStop.timer.get(),
-          permission: app.alerts.permission.get(),
-          foreground: phone.inForeground,
-        }
-      : {};
-    if (!ready) replace('inApp', null);
-    else if (Object.keys(view).some((key) => view[key] !== seen[key]))
-      notePromises(app, view.report, view.report !== seen.report);
-    seen = view;
-  }
-
-  /** Settles every debt that is old enough to have been delivered. */
-  function collect() {
-    Object.values(promises).forEach(accrue);
-    const isOld = (due) => clock.uptime() - due.uptime > 2 * ON_TIME_MS;
-    for (const due of owed.filter(isOld)) {
-      const paid = recentRings.some(
-        (ring) =>
-          ring.fireAt === due.fireAt &&
-          ring.isTimeStop === (due.kind === 'timeStop') &&
-          ring.uptime <= due.uptime + ON_TIME_MS &&
-          (ring.uptime >= due.uptime
-            ? ring.sound === due.sound && (ring.timeframeId ?? due.timeframeId) === due.timeframeId
-            : ring.uptime > due.uptime - REPEAT_MS),
+  /** As the app stops: before the first alert that is not set, one must say that it is the last. */
+  function checkEnd() {
+    const armed = phone.pendingCandles().filter((entry) => entry.armed);
+    const isSet = ({ fireAt }) =>
+      armed.some(({ trigger, ...entry }) =>
+        trigger.repeats
+          ? nextMatch(trigger, phone.zone, fireAt - 1) === fireAt
+          : entry.fireAt === fireAt,
       );
-      if (!paid) faults.missed.push(`${due.kind} ${due.timeframeId ?? ''} ${iso(due.fireAt)}`);
-      totals.owed++;
-      if (due.kind === 'timeStop') totals.timeStops++;
-    }
-    owed = owed.filter((due) => !isOld(due));
-    recentRings = recentRings.filter((ring) => clock.uptime() - ring.uptime < 2 * REPEAT_MS);
+    const coming = choices.walk(clock.now() + 7000, { limit: 61 });
+    const gap = coming.find((alert) => !isSet(alert));
+    if (!gap || armed.some((entry) => entry.content.body && entry.fireAt < gap.fireAt)) return;
+    // With nothing left to ring, the note has already been heard.
+    const before = coming[coming.indexOf(gap) - 1];
+    if (!dues.noteOwed || (!dues.hasStarted() && !(before?.fireAt > clock.now() + 30_000))) return;
+    // No call both cancels one request and adds another.
+    if (lastCall === 'cancel' && os === 'ios') totals.unmarkedEnds++;
+    else faults.silentEnd.push(`from ${iso(gap.fireAt)}, left at ${iso(clock.now())}`);
   }
 
-  /** For what no app can withstand: a force-stop, a withdrawn permission, a moved clock. */
-  function voidPromises() {
-    look();
-    Object.keys(promises).forEach((kind) => replace(kind, null));
-    settledChoices = null;
-    timeStopMayChange = true;
+  function checkTimeStopLength() {
+    const { id, durationSec, deadline, state } = choices.timeStop;
+    if (seen.foreground && state === 'running' && id + durationSec === timeStopEnd.name) {
+      if (deadline - clock.now() + clock.uptime() > timeStopEnd.uptime + 600)
+        faults.timeStopGrew.push(iso(clock.now()));
+    }
+    timeStopEnd = null;
+  }
+
+  function takeUp(next) {
+    if (next.key !== choices.key) {
+      dues.reset('passCutShort');
+      note('edited');
+    }
+    const [old, timer] = [choices.timeStop, next.timeStop];
+    if (old?.deadline !== timer?.deadline || old?.id !== timer?.id) dues.timeStopChanged();
+    if (old?.id !== timer?.id) timeStopSawClockChange = false;
+    if (
+      old?.id !== timer?.id ||
+      timer?.state === 'cancelled' ||
+      old?.durationSec !== timer?.durationSec
+    )
+      note('timeStopEdited');
+    choices = next;
+  }
+
+  /** Call it before and after anything is done to the phone. The clock calls it after each timer. */
+  function look() {
+    if (Math.floor(seen.wallMs / 5000) !== Math.floor(clock.now() / 5000)) oweCandles(seen.wallMs);
+    oweTimeStop(seen.wallMs);
+    listen();
+    const next = readChoices();
+    if (next !== choices) takeUp(next);
+
+    const process = phone.process?.isRunning() ? phone.process : null;
+    const foreground = phone.inForeground;
+    if (seen.foreground && (!foreground || seen.process !== process)) note('leftAtOnce');
+    if (seen.process && seen.process !== process) {
+      checkEnd();
+      dues.stop();
+    }
+    if (process && (seen.process !== process || (foreground && !seen.foreground))) {
+      if (outage === 'stall') dues.restart();
+      else dues.wake();
+    }
+    seen = { wallMs: clock.now(), process, foreground };
+    dues.update(choices, foreground);
+    if (process && foreground && dues.isSettledAt(clock.now()) && system.delivered.size <= 2)
+      uncleared = 0;
+    if (timeStopEnd && clock.uptime() > timeStopEnd.checkAt) checkTimeStopLength();
+  }
+
+  function settle(debt) {
+    const limitMs = debt.isTimeStop ? OWN_TIME_STOP_MS : ON_TIME_MS;
+    const [from, to] = [debt.uptime, debt.uptime + limitMs];
+    const ring = rings.find(
+      (one) =>
+        one.fireAt === debt.fireAt &&
+        one.isTimeStop === debt.isTimeStop &&
+        Math.abs(one.uptime - from) < MEMORY_MS,
+    );
+    const labelled =
+      ring?.sound === debt.sound && (ring.timeframeId ?? debt.timeframeId) === debt.timeframeId;
+    totals.expected++;
+    if (debt.isTimeStop) totals.timeStops++;
+    if (labelled && ring.uptime <= to) return void totals.onTime++;
+
+    // A stalled app may ring late, and may drop a short-mode alert, but must lose no other.
+    const stalled = eventBetween(from - 1, to + 5000, 'stall');
+    const cause =
+      debt.excuse ??
+      hindrance(debt) ??
+      (ring || debt.route === 'app' ? stalled : undefined) ??
+      eventBetween(from, to, 'clockChanged', 'forceStop', 'phoneOff', 'permissionOff') ??
+      (eventBetween(from - (ring ? 7000 : 0), to, debt.isTimeStop ? 'timeStopEdited' : 'edited') &&
+        'setTooLate') ??
+      (debt.needsOpenApp || debt.route === 'app'
+        ? eventBetween(from, to, 'leftAtOnce')
+        : undefined);
+    if (cause) count(totals.lost, cause);
+    else faults.missed.push(`${debt.timeframeId ?? 'Time Stop'} ${iso(debt.fireAt)}`);
   }
 
   clock.afterStep = look;
-  system.afterWrite = ({ call, id }) => {
-    const isOverdue = system.pending.get(id)?.fireAt <= clock.now() || !system.pending.has(id);
-    const allowed =
-      id?.startsWith('candle') ||
-      (id === 'time-stop' && (timeStopMayChange || isOverdue || !clockChange.repaired));
-    if (!allowed) faults.touched.push(`${call} ${id} at ${iso(clock.now())}`);
+  system.afterCall = (call) => {
+    if (call === 'cancel' || call === 'schedule') lastCall = call;
   };
 
   return {
     faults,
     totals,
     look,
-    collect,
-    voidPromises,
-    /** A launch, a new language or the user's own press may rewrite the Time Stop alert. */
-    allowTimeStopWrite: () => void (timeStopMayChange = true),
-    beforeClockChange(byMs) {
-      voidPromises();
-      clockChange = { uptime: clock.uptime(), noticed: false, repaired: false };
-      // The same instants come round again, and are due again.
-      if (byMs < 0) rungInstants.clear();
+    noteFailure: dues.noteFailure,
+    /** Settles every debt that is old enough to have been delivered. */
+    collect() {
+      look();
+      const isOld = ({ uptime }, ageMs) => clock.uptime() - uptime > ageMs;
+      debts.filter((debt) => isOld(debt, MEMORY_MS)).forEach(settle);
+      debts = debts.filter((debt) => !isOld(debt, MEMORY_MS));
+      rings = rings.filter((ring) => !isOld(ring, 3 * MEMORY_MS));
+      events = events.filter((event) => !isOld(event, 3 * MEMORY_MS));
+      system.hindered = system.hindered.slice(-200);
     },
-    /** The app shows that it has noticed a clock change by withdrawing its promise. */
-    follow(app) {
-      clockChange.noticed = true;
-      app.alerts.sync.report.subscribe(() => {
-        if (app.alerts.sync.report.get().phase === 'updating') clockChange.noticed = true;
-      });
+    /** Runs `happen`, during which nothing can ring on time: `phoneOff` or `stall`. */
+    async during(cause, happen) {
+      look();
+      outage = cause;
+      note(cause);
+      await happen();
+      look();
+      note(cause);
+      outage = null;
+    },
+    forceStop() {
+      look();
+      system.forceStop();
+      dues.reset('forceStop');
+      dues.timeStopChanged();
+      note('forceStop');
+    },
+    setPermission(permission) {
+      look();
+      system.permission = permission;
+      note('permissionOff');
+      dues.excuse = 'permissionOff';
+      dues.noteOwed = false;
+    },
+    setClock(byMs) {
+      look();
+      const [beforeMs, timer] = [clock.now(), choices.timeStop];
+      phone.setClock(byMs);
+      note('clockChanged');
+      dues.clockChanged(beforeMs);
+      timeStopSawClockChange = true;
+      seen.wallMs = clock.now();
+      timeStopEnd = null;
+      if (byMs < 0) rungInstants.clear();
+      if (!seen.foreground || timer?.state !== 'running') return;
+      if (byMs > 0) return oweTimeStop(beforeMs, { uptime: clock.uptime() + 1 });
+      timeStopEnd = {
+        name: timer.id + timer.durationSec,
+        uptime: timer.deadline - beforeMs + clock.uptime(),
+        checkAt: clock.uptime() + ON_TIME_MS,
+      };
     },
   };
 }

@@ -33,47 +33,63 @@ export async function simulate({ os, seed, days }) {
   const events = {
     edits: 0,
     kills: 0,
-    killsMidPass: 0,
     clockChanges: 0,
     failedCalls: 0,
     lapses: 0,
     refills: 0,
+    restarts: 0,
+    stalls: 0,
   };
   let failureShare = 0;
   let forceStopped = false;
-  let slept = false;
-  let spoken;
 
   system.pending.set(STRANGER.identifier, STRANGER);
-  system.failWhen = () => chance(failureShare) && ++events.failedCalls;
+  system.capDelivered = true;
+  system.failWhen = () => chance(failureShare) && (auditor.noteFailure(), ++events.failedCalls);
 
-  async function launch(options) {
-    auditor.allowTimeStopWrite();
-    const app = await phone.launch(options);
-    auditor.follow(app);
-    forceStopped = false;
+  /** The auditor must see the phone just before and just after each thing that is done to it. */
+  async function act(action) {
+    auditor.look();
+    const done = action();
+    auditor.look();
+    await done;
+    await clock.settle();
   }
 
   function kill() {
     events.kills++;
-    if (phone.app.alerts.sync.report.get().phase === 'updating') events.killsMidPass++;
-    phone.kill();
-    auditor.look();
+    return act(phone.kill);
   }
 
   function changeClock() {
-    const byMs =
-      pick([1, -1]) * pick([2 * SECOND, 20 * SECOND, 7 * MINUTE, HOUR, upTo(DAY) + SECOND]);
     events.clockChanges++;
-    auditor.beforeClockChange(byMs);
-    phone.setClock(byMs);
+    auditor.setClock(
+      pick([1, -1]) * pick([2 * SECOND, 20 * SECOND, 7 * MINUTE, HOUR, upTo(DAY) + SECOND]),
+    );
+  }
+
+  /** JavaScript is busy for longer than the foreground handler may take. */
+  function stall() {
+    events.stalls++;
+    return auditor.during('stall', async () => {
+      await act(phone.process.suspend);
+      await clock.advance(4 * SECOND);
+      await act(phone.process.resume);
+    });
+  }
+
+  async function restart() {
+    events.restarts++;
+    await kill();
+    await auditor.during('phoneOff', async () => {
+      const switchOn = system.switchOff();
+      await clock.advance(MINUTE);
+      switchOn();
+    });
   }
 
   const editRow = (patch) => phone.app.edit({ kind: 'timeframe', id: pick(IDS), patch });
-  const withTimeStop = (press) => () => {
-    auditor.allowTimeStopWrite();
-    press(phone.app.timeStop);
-  };
+  const isPro = () => phone.app.preferences.isPro.get();
   const EDITS = [
     () => editRow({ enabled: true }),
     () => editRow({ enabled: chance(0.3) }),
@@ -83,11 +99,10 @@ export async function simulate({ os, seed, days }) {
     () => phone.app.editSettings({ alertsOn: chance(0.85) }),
     () => phone.app.editSettings({ shortMode: chance(0.5) }),
     () => phone.app.editSettings({ zone: pick(['device', 'tokyo', 'new_york']) }),
-    () =>
-      chance(0.1) && !phone.app.preferences.isPro.get() && void phone.app.upgrade.buy('monthly'),
+    () => chance(0.1) && !isPro() && void phone.app.upgrade.buy('monthly'),
     () => void (phone.zone = pick(ZONES)),
-    withTimeStop((timeStop) => timeStop.start(pick([10, 30, 60, 300, 3600, 14400]))),
-    withTimeStop((timeStop) => pick([timeStop.addMinute, timeStop.cancel, timeStop.dismissExit])()),
+    () => phone.app.timeStop.start(pick([10, 30, 60, 300, 3600, 14400])),
+    () => phone.app.timeStop[pick(['addMinute', 'cancel', 'dismissExit'])](),
   ];
 
   /** Races hide in the moment of an alert, so many waits end within a second or so of one. */
@@ -100,19 +115,19 @@ export async function simulate({ os, seed, days }) {
     );
   }
 
-  async function wake(options) {
-    // A new language, or a sleep that reads as a clock change, has every alert written again.
-    if (slept || phone.languages[0] !== spoken) auditor.allowTimeStopWrite();
-    [slept, spoken] = [false, phone.languages[0]];
-    if (!phone.app) return launch(options);
-    return options.foreground ? phone.return() : phone.process.resume();
+  function wake(foreground) {
+    forceStopped = false;
+    if (!phone.app) return act(() => phone.launch({ foreground }));
+    return act(foreground ? phone.return : phone.process.resume);
   }
 
   async function visit() {
+    system.setDozing(false);
     system.callMs = pick([0, 0, 2, 10, 40, 200]);
     system.deliveryLagMs = pick([0, 0, 300, 1000]);
+    system.removalLagMs = pick([0, 50, 500]);
     failureShare = pick([0, 0, 0, 0.05, 0.4]);
-    await wake({ foreground: true });
+    await wake(true);
     if (phone.app.entitlement.record.get().lapseUnseen) {
       events.lapses++;
       phone.app.entitlement.dismissLapse();
@@ -120,30 +135,29 @@ export async function simulate({ os, seed, days }) {
     for (let steps = upTo(5); steps > 0; steps--) {
       await wait(pick([300, 3 * SECOND, MINUTE]));
       if (chance(0.02)) changeClock();
-      else pick(EDITS)();
+      else if (chance(0.02)) await stall();
+      else await act(pick(EDITS));
       events.edits++;
-      auditor.look();
     }
     await wait(pick([100, 2 * SECOND, 20 * SECOND, 2 * MINUTE]));
     if (chance(0.15)) return kill();
-    await phone.leave();
+    await act(phone.leave);
     await wait(3 * SECOND);
-    phone.process.suspend();
+    await act(phone.process.suspend);
   }
 
-  function mishap() {
+  async function mishap() {
     if (chance(0.1)) phone.zone = pick(ZONES);
     if (chance(0.02)) phone.languages = [pick(['en', 'ko', 'ja', 'fr'])];
     if (chance(0.01)) changeClock();
-    if (phone.app && chance(0.2)) kill();
+    if (phone.app && chance(0.2)) await kill();
+    if (!forceStopped && chance(0.02)) await restart();
     if (!phone.app && os === 'android' && chance(0.1)) {
-      auditor.voidPromises();
-      system.forceStop();
+      auditor.forceStop();
       forceStopped = true;
     }
     if (chance(system.permission === 'granted' ? 0.01 : 0.5)) {
-      auditor.voidPromises();
-      system.permission = system.permission === 'granted' ? 'denied' : 'granted';
+      auditor.setPermission(system.permission === 'granted' ? 'denied' : 'granted');
     }
   }
 
@@ -151,17 +165,18 @@ export async function simulate({ os, seed, days }) {
     const longest = pick([5 * SECOND, 2 * MINUTE, 30 * MINUTE, 3 * HOUR, 14 * HOUR]);
     const leftAt = clock.uptime();
     await wait(longest / 2);
-    mishap();
-    if (!forceStopped && chance(0.2)) {
+    await mishap();
+    // An iPhone runs the task only in an app that is still in memory.
+    if (!forceStopped && (phone.app || os === 'android') && chance(0.2)) {
       events.refills++;
-      await wake({ foreground: false });
+      await wake(false);
       void phone.app.refill();
       await wait(30 * SECOND);
-      phone.process.suspend();
+      await act(phone.process.suspend);
     }
+    system.setDozing(longest > HOUR && chance(0.3));
     await wait(longest / 2);
-    slept = chance(0.5);
-    if (slept) phone.process?.sleep(Math.floor((clock.uptime() - leftAt) / 2));
+    if (chance(0.5)) phone.process?.sleep(Math.floor((clock.uptime() - leftAt) / 2));
   }
 
   while (clock.uptime() < days * DAY) {
@@ -171,11 +186,9 @@ export async function simulate({ os, seed, days }) {
     system.writes.length = 0;
   }
 
+  const { faults, totals } = auditor;
   const { peakPending, peakCandles } = system;
-  return {
-    faults: auditor.faults,
-    totals: { ...auditor.totals, ...events },
-    peakPending,
-    peakCandles,
-  };
+  if (!system.pending.has(STRANGER.identifier))
+    faults.unwanted.push('cancelled a request of another library');
+  return { faults, totals, events, peakPending, peakCandles };
 }

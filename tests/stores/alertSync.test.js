@@ -1,9 +1,13 @@
+import { planWindow } from '../../src/core/alertPlan';
 import { openPhone } from '../support/phone';
 import { hms, HOUR, MINUTE, SECOND, utc } from '../support/time';
 
 const LAST = 'This is the last alert set. Open the app to keep them going.';
 const times = (phone) => phone.pendingCandles().map((entry) => entry.fireAt);
-const confirmed = (phone) => phone.app.alerts.confirmed.get().map((alert) => alert.fireAt);
+const confirmed = ({ app, clock }) =>
+  planWindow(app.alerts.rules.get(), clock.now())
+    .map((alert) => alert.fireAt)
+    .filter((fireAt) => fireAt <= app.alerts.sync.report.get().confirmedUntil.candles);
 const report = (phone) => phone.app.alerts.sync.report.get();
 const setRow = (phone, id, patch) => phone.app.edit({ kind: 'timeframe', id, patch });
 
@@ -40,19 +44,21 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.pendingCandles().map((entry) => entry.content.body)).toEqual([...Array(59), LAST]);
   });
 
-  test('an edit withdraws the promise, cancels first, and then adds nearest first', async () => {
+  test('an edit confirms nothing until its alerts are set, and swaps each old alert for its new one', async () => {
     const phone = await open();
     setRow(phone, '1H', { offsetSec: 5 });
     expect(confirmed(phone)).toEqual([]);
     await phone.clock.settle();
-    const { writes } = phone.system;
-    expect(writes.map((write) => write.call)).toEqual([
-      ...Array(60).fill('cancel'),
-      ...Array(60).fill('schedule'),
+    const writes = phone.system.writes.map(({ call, id }) => `${call} ${hms(+id.split('-')[1])}`);
+    expect(writes.slice(0, 5)).toEqual([
+      'cancel 13:00:00',
+      'schedule 12:59:55',
+      'cancel 14:00:00',
+      'schedule 13:59:55',
+      'schedule 12:59:55',
     ]);
-    expect(writes.slice(60).map((write) => write.id)).toEqual(
-      phone.pendingCandles().map((entry) => entry.identifier),
-    );
+    // 60 of each call, and 12 moves of the last-alert note.
+    expect(writes).toHaveLength(132);
     expect(confirmed(phone)).toEqual(times(phone));
   });
 
@@ -110,13 +116,14 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     phone.system.callMs = 150;
     phone.app.editSettings({ alertsOn: true });
     await phone.clock.advance(30 * SECOND);
-    expect(phone.system.writes[0].id).toContain(`${utc('12:01')}`);
+    // Android is not asked to take an alert so near.
+    expect(phone.system.writes[0].id).toContain(`${utc(os === 'ios' ? '12:01' : '12:02')}`);
     expect(confirmed(phone)).toHaveLength(60);
     expect(confirmed(phone)[0]).toBe(utc('12:02'));
     expect(report(phone).phase).toBe('settled');
   });
 
-  test('a call that keeps failing shortens the promise, is reported and is tried again', async () => {
+  test('a call that keeps failing shortens what is confirmed, is reported and is tried again', async () => {
     const phone = await open({ settings: { alertsOn: false } });
     phone.system.failWhen = (call, id) => call === 'schedule' && id.endsWith(`${utc('15:00')}`);
     phone.app.editSettings({ alertsOn: true });
@@ -124,14 +131,15 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(times(phone)).toHaveLength(59);
     expect(confirmed(phone).map(hms)).toEqual(['13:00:00', '14:00:00']);
     expect(report(phone)).toMatchObject({ phase: 'failed', cause: 'schedule failed' });
-    expect(phone.system.writes).toHaveLength(62);
+    expect(phone.system.writes.filter(({ id }) => id.endsWith(`${utc('15:00')}`))).toHaveLength(3);
+    expect(phone.pendingCandles()[1].content.body).toBe(LAST);
 
     phone.system.failWhen = () => false;
     await phone.clock.advance(4 * SECOND);
     expect(report(phone).phase).toBe('failed');
     await phone.clock.advance(SECOND);
     expect(confirmed(phone)).toHaveLength(60);
-    expect(report(phone)).toMatchObject({ phase: 'settled', cause: undefined });
+    expect(report(phone)).toEqual({ phase: 'settled', confirmedUntil: expect.anything() });
   });
 
   test('alerts that cannot be cancelled keep their places, so the window never overflows', async () => {
@@ -140,10 +148,10 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     setRow(phone, '1H', { offsetSec: 5 });
     await phone.clock.advance(SECOND);
     expect(phone.system.peakCandles).toBe(60);
-    expect(report(phone)).toMatchObject({ phase: 'failed', confirmed: [] });
+    expect(report(phone)).toMatchObject({ phase: 'failed', confirmedUntil: { candles: 0 } });
   });
 
-  test('a list that cannot be read leaves the alerts, and the promise, as they were', async () => {
+  test('a list that cannot be read leaves the alerts, and what is confirmed, as they were', async () => {
     const phone = await open();
     phone.system.failWhen = (call) => call === 'list';
     await phone.return();
@@ -217,7 +225,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   });
 
   test('with the clock set back 2 s just before a close, it rings on time and not early', async () => {
-    const phone = await open({ at: '12:59:59.500' });
+    const phone = await open({ at: '12:59:00' });
+    await phone.clock.advanceTo(utc('12:59:59.500'));
     phone.setClock(-2 * SECOND);
     await phone.clock.advance(10 * SECOND);
     expect(phone.heard()).toEqual(['13:00:00 1H candle closed']);
@@ -246,7 +255,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       await phone.clock.advance(2 * SECOND);
       written.push(phone.system.writes.length);
     }
-    expect(written).toEqual([0, 60]);
+    expect(written).toEqual([0, os === 'ios' ? 60 : 0]);
   });
 
   test('a clock stepped back just after a close does not ring it twice, but an hour back does', async () => {
@@ -281,7 +290,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   test('permission changed in system settings is read on return, and the bell keeps its value', async () => {
     const phone = await open();
     for (const [permission, pending] of [
-      ['denied', 0],
+      ['denied', 60],
       ['granted', 60],
     ]) {
       await phone.leave();
@@ -311,13 +320,14 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(await phone.app.refill()).toBe(false);
   });
 
-  test('the test alert rings in 5 s and is no part of the window', async () => {
+  test('the test alert rings with time to spare and is no part of the window', async () => {
+    const seconds = os === 'ios' ? 5 : 8;
     const phone = await open({ rows: { '1H': { sound: 'wood' } } });
     await phone.app.alerts.sendTest();
-    expect(phone.app.toasts.current.get().text).toBe('A test alert will ring in 5 s.');
+    expect(phone.app.toasts.current.get().text).toBe(`A test alert will ring in ${seconds} s.`);
     phone.app.editSettings({ alertsOn: false });
     await phone.clock.advance(10 * SECOND);
-    expect(phone.heard()).toEqual(['12:00:35 Test alert']);
+    expect(phone.heard()).toEqual([`12:00:${30 + seconds} Test alert`]);
     expect(phone.system.rings[0].sound).toBe('wood.wav');
   });
 });
@@ -330,13 +340,14 @@ test('an alert that leaves the list with no signal is replaced within seconds', 
   expect(times(phone)).toHaveLength(60);
 });
 
-test('requests that iOS silently drops are not promised', async () => {
+test('requests that iOS silently drops are not confirmed', async () => {
   const phone = await openPhone({ settings: { alertsOn: false } });
   for (let n = 0; n < 10; n++)
     phone.system.pending.set(`other-${n}`, { identifier: `other-${n}`, content: {} });
   phone.app.editSettings({ alertsOn: true });
   await phone.clock.settle();
-  expect(confirmed(phone)).toHaveLength(54);
+  expect(times(phone)).toHaveLength(54);
+  expect(confirmed(phone)).toEqual(times(phone).slice(0, 50));
   expect(report(phone).phase).toBe('failed');
 });
 

@@ -82,3 +82,14 @@ test('the ticker rests in the background and takes the time away once', async ()
   await phone.leave();
   expect(phone.clock.timerCount()).toBe(0);
 });
+
+test.each([
+  [2000, ['12:01:02 tick']],
+  [2001, []],
+])('found %i ms late, it gives %j', async (lateMs, heard) => {
+  const phone = await open({ '1m': {} });
+  await phone.clock.advanceTo(utc('12:00:59.500'));
+  phone.clock.stall(500 + lateMs);
+  await phone.clock.advance(10 * SECOND);
+  expect(phone.heardInApp()).toEqual(heard);
+});

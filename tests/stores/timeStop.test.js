@@ -1,5 +1,5 @@
 import { openPhone } from '../support/phone';
-import { MINUTE, SECOND, utc } from '../support/time';
+import { HOUR, MINUTE, SECOND, utc } from '../support/time';
 
 const stateOf = (phone) => phone.app.timeStop.timer.get().state;
 
@@ -67,6 +67,90 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await phone.launch();
     expect(stateOf(phone)).toBe('idle');
     expect(phone.heard()).toEqual(['12:00:30 Time Stop: exit']);
+  });
+
+  const sounds = (phone) => [...phone.heard(), ...phone.heardInApp()];
+
+  test('with the clock set back 3 h it still ends after 5 min', async () => {
+    const phone = await started(300);
+    await phone.clock.advance(MINUTE);
+    phone.setClock(-3 * HOUR);
+    await phone.clock.advance(SECOND);
+    expect(phone.app.timeStop.timer.get().deadline).toBe(utc('09:05'));
+    phone.kill();
+    await phone.clock.advance(10 * MINUTE);
+    expect(sounds(phone)).toEqual(['09:05:00 Time Stop: exit']);
+  });
+
+  test('a clock set back just before +1 min is followed too', async () => {
+    const phone = await started(300);
+    phone.setClock(-HOUR);
+    phone.app.timeStop.addMinute();
+    expect(phone.app.timeStop.timer.get().deadline).toBe(utc('11:06'));
+  });
+
+  test('with the clock set forward past its end it sounds once', async () => {
+    const phone = await started(300);
+    phone.setClock(10 * MINUTE);
+    await phone.clock.advance(SECOND);
+    expect([stateOf(phone), sounds(phone).length]).toEqual(['done', 1]);
+    phone.kill();
+    await phone.clock.advance(10 * MINUTE);
+    expect(sounds(phone)).toHaveLength(1);
+  });
+
+  test('with permission refused the open app sounds it once', async () => {
+    const phone = await started(30);
+    phone.system.permission = 'denied';
+    await phone.return();
+    await phone.clock.advance(MINUTE);
+    expect(sounds(phone)).toEqual(['12:00:30 bell']);
+  });
+
+  test('after a force-stop, a launch just before its end still sounds it once', async () => {
+    const phone = await started(30);
+    phone.kill();
+    phone.system.forceStop();
+    await phone.clock.advanceTo(utc('12:00:29'));
+    await phone.launch();
+    await phone.clock.advance(MINUTE);
+    expect(sounds(phone)).toEqual([os === 'ios' ? '12:00:30 Time Stop: exit' : '12:00:32 bell']);
+  });
+
+  test.each(['open', 'away'])(
+    'a top-up spares one delivered 20 s late, with the user %s',
+    async (where) => {
+      const phone = await started(30, 20 * SECOND);
+      if (where === 'away') await phone.leave();
+      await phone.clock.advanceTo(utc('12:00:45'));
+      await phone.app.refill();
+      await phone.clock.advance(MINUTE);
+      expect(sounds(phone)).toEqual(['12:00:50 Time Stop: exit']);
+    },
+  );
+
+  test('+1 min does not revive a timer whose time is up', async () => {
+    const phone = await started(30);
+    await phone.clock.advanceTo(utc('12:00:29.900'));
+    phone.clock.stall(200);
+    phone.app.timeStop.addMinute();
+    expect(phone.app.timeStop.timer.get()).toMatchObject({ state: 'done', durationSec: 30 });
+  });
+
+  test('a write that was under way as the clock moved forward is not trusted', async () => {
+    const phone = await openPhone({ os, at: '12:00:00.400' });
+    phone.system.callMs = 100;
+    phone.app.timeStop.start(300);
+    await phone.clock.advance(250);
+    // The system takes the request, and the app hears of it only after the change.
+    phone.process.suspend();
+    await phone.clock.advance(100);
+    phone.setClock(MINUTE);
+    await phone.return();
+    await phone.clock.advance(30 * SECOND);
+    phone.kill();
+    await phone.clock.advance(10 * MINUTE);
+    expect(sounds(phone)).toEqual(['12:05:00 Time Stop: exit']);
   });
 
   test('a finished timer does not ring again when the clock is set back', async () => {

@@ -5,6 +5,7 @@ export function createProcess(worldClock) {
 
   const process = {
     alive: true,
+    isRunning: () => process.alive && !held,
     run(job) {
       if (held) held.push(job);
       else if (process.alive) job();

@@ -25,40 +25,59 @@ export const rows = (on) =>
     ...on[id],
   }));
 
-/** The alerts on one route in `(afterMs, untilMs]`, found by trying every fifth second. */
+const formats = new Map();
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+/** What a clock in the zone reads at a whole minute, straight from Intl. */
+export function wallClock(ms, timeZone) {
+  if (!formats.has(timeZone)) {
+    const fields = { weekday: 'short', hour: 'numeric', minute: 'numeric', hourCycle: 'h23' };
+    formats.set(timeZone, new Intl.DateTimeFormat('en-US', { ...fields, timeZone }));
+  }
+  const [, day, hour, minute] = formats
+    .get(timeZone)
+    .format(ms)
+    .match(/(\w+)\D+(\d+):(\d+)/);
+  const [weekday, minutes] = [WEEKDAYS.indexOf(day), hour * 60 + Number(minute)];
+  const daysAhead = ((weekday - new Date(ms).getUTCDay() + 8) % 7) - 1;
+  const offsetMs = (daysAhead * 1440 + minutes - (Math.floor(ms / 60_000) % 1440)) * 60_000;
+  return { weekday, minutes, offsetMs };
+}
+
+/** The alerts on one route in `(afterMs, untilMs]`, found by trying every close and alert point. */
 export function walkAlerts(
   timeframes,
-  switches,
+  settings,
   afterMs,
-  { untilMs = Infinity, limit = Infinity, route = 'system' },
+  { untilMs = afterMs + 365 * 86_400_000, limit = Infinity, route = 'system' },
 ) {
   const enabled = IDS.map((id) => timeframes.find((row) => row.id === id)).filter(
     (row) => row.enabled,
   );
-  const routeOf = ({ id }) => (switches.shortMode && ['1m', '5m'].includes(id) ? 'app' : 'system');
+  const routeOf = ({ id }) => (settings.shortMode && ['1m', '5m'].includes(id) ? 'app' : 'system');
+  const shortest = enabled.find((row) => route === 'any' || routeOf(row) === route);
   const found = [];
-  if (!switches.alertsOn || !enabled.some((row) => routeOf(row) === route)) return found;
+  if (!settings.alertsOn || !shortest) return found;
 
-  const isDue = (row, second) => (second + row.offsetSec) % row.periodSec === 0;
-  const dueAt = (second) => enabled.filter((row) => isDue(row, second));
-  for (
-    let second = Math.floor(afterMs / 5000) * 5;
-    second * 1000 <= untilMs && found.length < limit;
-    second += 5
-  ) {
-    const due = dueAt(second);
-    if (due.length === 0 || second * 1000 <= afterMs) continue;
-    const [winner, ...others] = due.reverse();
-    if (routeOf(winner) !== route) continue;
-    found.push({
-      timeframeId: winner.id,
-      fireAt: second * 1000,
-      closeAt: (second + winner.offsetSec) * 1000,
-      offsetSec: winner.offsetSec,
-      sound: winner.sound,
-      route,
-      outranked: others.map((row) => row.id),
-    });
+  const stepMs = shortest.periodSec * 1000;
+  for (let closeAt = afterMs - (afterMs % stepMs); closeAt <= untilMs + 30_000; closeAt += stepMs) {
+    const closing = enabled.filter((row) => closeAt % (row.periodSec * 1000) === 0).reverse();
+    for (const offsetSec of [30, 20, 15, 10, 5, 0]) {
+      const fireAt = closeAt - offsetSec * 1000;
+      if (fireAt <= afterMs || fireAt > untilMs) continue;
+      const [winner, ...others] = closing.filter((row) => row.offsetSec === offsetSec);
+      if (!winner || (route !== 'any' && routeOf(winner) !== route)) continue;
+      found.push({
+        timeframeId: winner.id,
+        fireAt,
+        closeAt,
+        offsetSec,
+        sound: winner.sound,
+        route: routeOf(winner),
+        outranked: others.map((row) => row.id),
+      });
+      if (found.length === limit) return found;
+    }
   }
   return found;
 }

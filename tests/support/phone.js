@@ -15,9 +15,16 @@ export function createPhone({ os = 'ios', at = '12:00:30', zone = 'UTC', service
   let ids = 0;
 
   const phone = {
+    os,
     clock,
     system,
-    zone,
+    get zone() {
+      return zone;
+    },
+    set zone(next) {
+      zone = next;
+      system.clockChanged();
+    },
     languages: ['en'],
     online: true,
     inForeground: false,
@@ -25,6 +32,8 @@ export function createPhone({ os = 'ios', at = '12:00:30', zone = 'UTC', service
     diskFails: (_call, _key) => false,
     /** What the app itself played: { key, sound, at, uptime }. */
     played: [],
+    /** The sounds that the app has asked to have ready. */
+    prepared: [],
     settingsOpened: 0,
     app: null,
     billing: null,
@@ -108,6 +117,7 @@ export function createPhone({ os = 'ios', at = '12:00:30', zone = 'UTC', service
   };
 
   const speaker = {
+    prepare: (sound) => phone.prepared.push(sound),
     preview: async () => {},
     async ring(key, sound) {
       phone.played.push({ key, sound, at: clock.now(), uptime: clock.uptime() });
@@ -117,6 +127,7 @@ export function createPhone({ os = 'ios', at = '12:00:30', zone = 'UTC', service
   };
 
   system.isForeground = () => phone.inForeground;
+  system.deviceZone = () => zone;
   return phone;
 }
 

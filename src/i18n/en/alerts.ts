@@ -35,7 +35,8 @@ export const alerts = {
     askBody: 'Allow notifications to be alerted at the close.',
     deniedBody: 'Notifications are not allowed. The countdowns still work.',
     silencedTitle: 'Alerts are muted in system settings',
-    silencedBody: 'Alerts with these sounds will not be heard: {{sounds}}.',
+    silencedBody:
+      'Alerts with these sounds will not be heard: {{sounds}}. Check Do Not Disturb and this app’s notification sounds.',
     browserHint: 'Allow notifications in the browser’s settings for this site.',
     ask: 'Allow',
     openSettings: 'Open system settings',

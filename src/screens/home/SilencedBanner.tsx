@@ -12,7 +12,9 @@ export function SilencedBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { alerts, timeStop } = useApp();
   const { permission, action } = usePermissionHelp();
-  const inUse = useStore(alerts.confirmed).map((alert) => alert.sound);
+  const inUse = useStore(alerts.rules)
+    .filter((rule) => rule.route === 'system')
+    .map((rule) => rule.sound);
   if (useStore(timeStop.timer).state === 'running') inUse.push(TIME_STOP_SOUND);
   const muted = useStore(alerts.silenced).filter((sound) => inUse.includes(sound));
   if (permission !== 'granted' || muted.length === 0) return null;

@@ -22,14 +22,12 @@ export function TimeStopScreen(): ReactElement {
   const { t } = useTranslation();
   const { alerts, timeStop } = useApp();
   const timer = useStore(timeStop.timer);
-  const { phase, confirmed, cause } = useStore(alerts.sync.report);
+  const { phase, confirmedUntil, cause } = useStore(alerts.sync.report);
   const [replacementSec, setReplacementSec] = useState<number | null>(null);
   const running = timer.state === 'running';
   // With the timer over there is nothing to replace, and the question would hide "Exit".
   if (!running && replacementSec !== null) setReplacementSec(null);
-  const alertSet = confirmed.some(
-    (alert) => alert.notificationId === timer.notificationId && alert.fireAt === timer.deadline,
-  );
+  const alertSet = confirmedUntil.timeStop === timer.deadline;
 
   const start = running ? setReplacementSec : timeStop.start;
   const keepRunning = (): void => setReplacementSec(null);

@@ -1,4 +1,3 @@
-import { TIMER_TOLERANCE_MS } from '../../core/alertPlan';
 import type { AlertRequest } from '../../core/alertRequest';
 import { everySecond } from '../../core/everySecond';
 import type { Timers } from '../../core/everySecond';
@@ -32,13 +31,14 @@ export function createInMemoryScheduler(
     pending.forEach((alert) => {
       if (alert.fireAt > nowMs) return;
       pending.delete(alert.notificationId);
-      const ringable = nowMs - alert.fireAt <= TIMER_TOLERANCE_MS;
-      if (ringable && permission === 'granted') fire(alert).catch(hooks?.onError);
+      if (permission === 'granted') fire(alert).catch(hooks?.onError);
     });
     if (pending.size < before) hooks?.onChange();
   });
 
   return {
+    traits: { minLeadMs: 0, countsIntervals: false },
+    isDurable: () => true,
     async schedule(request) {
       if (permission !== 'granted') return 'denied';
       if (request.fireAt > clock.now()) pending.set(request.notificationId, request);

@@ -10,6 +10,12 @@ import type { AlertScheduler, Permission, SchedulerHooks } from './AlertSchedule
 /** Read-back loses the sound's name, and on iOS the time, so both also travel in `content.data`. */
 const CarriedData = v.object({ fireAt: v.number(), sound: v.picklist(SOUNDS) });
 
+/** Reported from a device: AlarmManager holds an alarm to at least this far ahead. */
+const ANDROID_MIN_LEAD_MS = 5000;
+
+/** The Do Not Disturb mode that lets chosen channels through. Higher modes let none through. */
+const PRIORITY_ONLY = 2;
+
 // Android fixes a channel's sound when it is created: a changed sound needs a new version here.
 const channelId = (sound: SoundName): string => `alert-${sound}-v1`;
 const soundFile = (sound: SoundName): string => `${sound}.wav`;
@@ -32,21 +38,21 @@ function readPermission(answer: Notifications.NotificationPermissionsStatus): Pe
   return answer.canAskAgain && !answer.granted ? 'undetermined' : 'denied';
 }
 
-/** Callers that overlap share one call, so that a burst of 60 requests makes it once. */
-function shared<T>(call: () => Promise<T>): () => Promise<T> {
-  let running: Promise<T> | null = null;
-  return () => (running ??= call().finally(() => (running = null)));
-}
-
 export function createPhoneScheduler(api: typeof Notifications, os: string): AlertScheduler {
-  let channelNames = '';
+  /** The name that each Android channel has been given in this run. */
+  const channelNames: Partial<Record<SoundName, string>> = {};
   let hooks: SchedulerHooks | undefined;
+  let lastPermission: Permission | undefined;
+  /** The alerts that the system has been asked to sound and has not yet answered for. */
+  const sounding = new Map<string, AlertRequest>();
 
   // Set before anything has loaded, because with no handler an open app swallows its alerts.
   // The system plays the sound in the foreground too; the app adds none of its own.
   api.setNotificationHandler({
     async handleNotification({ request }) {
-      const ring = (await hooks?.onDue(readRequest(request))) ?? true;
+      const alert = readRequest(request);
+      const ring = (await hooks?.onDue(alert)) ?? true;
+      if (ring) sounding.set(alert.notificationId, alert);
       hooks?.onChange();
       return {
         shouldShowBanner: ring,
@@ -55,33 +61,45 @@ export function createPhoneScheduler(api: typeof Notifications, os: string): Ale
         shouldSetBadge: false,
       };
     },
+    handleSuccess: (id) => void sounding.delete(id),
+    // The library throws an alert away when JavaScript takes over 3 s to answer for it.
+    handleError(id) {
+      const alert = sounding.get(id);
+      sounding.delete(id);
+      if (alert) hooks?.onDiscarded(alert);
+    },
   });
 
-  const prepareChannels = shared(async () => {
-    const nameOf = (sound: SoundName): string => t('alert.channel', { sound: t(`sound.${sound}`) });
-    const names = SOUNDS.map(nameOf).join();
-    if (os !== 'android' || names === channelNames) return;
-    await Promise.all(
-      SOUNDS.map((sound) =>
-        api.setNotificationChannelAsync(channelId(sound), {
-          name: nameOf(sound),
-          importance: api.AndroidImportance.HIGH,
-          sound: soundFile(sound),
-          enableVibrate: true,
-        }),
-      ),
-    );
-    channelNames = names;
-  });
+  async function prepareChannel(sound: SoundName): Promise<void> {
+    const name = t('alert.channel', { sound: t(`sound.${sound}`) });
+    if (os !== 'android' || name === channelNames[sound]) return;
+    await api.setNotificationChannelAsync(channelId(sound), {
+      name,
+      importance: api.AndroidImportance.HIGH,
+      sound: soundFile(sound),
+      enableVibrate: true,
+    });
+    channelNames[sound] = name;
+  }
+  const prepareChannels = (): Promise<unknown> => Promise.all(SOUNDS.map(prepareChannel));
 
-  const permissionStatus = shared(async () => readPermission(await api.getPermissionsAsync()));
+  async function permissionStatus(): Promise<Permission> {
+    return (lastPermission = readPermission(await api.getPermissionsAsync()));
+  }
 
   return {
+    traits: {
+      minLeadMs: os === 'android' ? ANDROID_MIN_LEAD_MS : 0,
+      countsIntervals: os === 'ios',
+    },
     needsOpenPage: false,
+    // Android lists alarms that a force-stop has killed.
+    isDurable: () => false,
     async schedule({ notificationId, fireAt, title, body, sound }) {
-      // The library schedules without permission and reports success.
-      const [permission] = await Promise.all([permissionStatus(), prepareChannels()]);
-      if (permission !== 'granted') return 'denied';
+      // The library schedules without permission and reports success. A yes is taken from the
+      // last reading, which each pass begins with, so that a write costs one call.
+      if (lastPermission !== 'granted' && (await permissionStatus()) !== 'granted') return 'denied';
+      await prepareChannel(sound);
       await api.scheduleNotificationAsync({
         identifier: notificationId,
         content: {
@@ -114,17 +132,22 @@ export function createPhoneScheduler(api: typeof Notifications, os: string): Ale
       if (os !== 'android') return;
       const delivered = await api.getPresentedNotificationsAsync();
       const picked = pick(delivered.map(({ request }) => readRequest(request)));
+      if (picked.length > 1 && picked.length === delivered.length)
+        return api.dismissAllNotificationsAsync();
       // One by one, so that a long list of them holds up no call that sets an alert.
       for (const alert of picked) await api.dismissNotificationAsync(alert.notificationId);
     },
     async silencedSounds() {
-      if (os !== 'android') {
-        return (await api.getPermissionsAsync()).ios?.allowsSound === false ? [...SOUNDS] : [];
-      }
-      const quiet = (await api.getNotificationChannelsAsync())
-        .filter((channel) => channel.importance < api.AndroidImportance.DEFAULT)
-        .map((channel) => channel.id);
-      return SOUNDS.filter((sound) => quiet.includes(channelId(sound)));
+      const { ios, android } = await api.getPermissionsAsync();
+      if (os !== 'android') return ios?.allowsSound === false ? [...SOUNDS] : [];
+      await prepareChannels();
+      const filter = android?.interruptionFilter ?? 0;
+      const isQuiet = (channel: Notifications.NotificationChannel): boolean =>
+        channel.importance < api.AndroidImportance.DEFAULT ||
+        channel.sound === null ||
+        (filter === PRIORITY_ONLY ? !channel.bypassDnd : filter > PRIORITY_ONLY);
+      const quiet = (await api.getNotificationChannelsAsync()).filter(isQuiet);
+      return SOUNDS.filter((sound) => quiet.some((channel) => channel.id === channelId(sound)));
     },
     attach(next) {
       hooks = next;

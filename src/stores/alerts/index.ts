@@ -1,37 +1,35 @@
-import { alertAt, alertRules } from '../../core/alertPlan';
-import type { PlannedAlert } from '../../core/alertPlan';
-import { byFireAt, isCandleAlertId, TEST_ALERT_ID } from '../../core/alertRequest';
-import { wholeSecond } from '../../core/candles';
-import { DEFAULT_SOUND } from '../../core/timeframes';
+import { alertRules } from '../../core/alertPlan';
+import type { AlertRules } from '../../core/alertPlan';
+import { byFireAt, isCandleAlertId, ringKey } from '../../core/alertRequest';
+import type { AlertRequest } from '../../core/alertRequest';
 import type { SoundName } from '../../core/timeframes';
 import type { TimeStop } from '../../core/timeStop';
 import { t } from '../../i18n';
 import type { Services } from '../../services/Services';
 import type { DeviceWatch } from '../deviceWatch';
 import type { Preferences } from '../preferences';
-import { createStore, derive, deriveData } from '../store';
+import { createStore, deriveData } from '../store';
 import type { Readable } from '../store';
 import type { Toasts } from '../toasts';
-import { candleLane, timeStopLane } from './lanes';
-import { createRingGate } from './ringGate';
-import { createAlertTimer } from './timer';
-import type { AlertTimer } from './timer';
+import { createCandleLane } from './candleLane';
+import { createPendingList } from './pendingList';
 import { createPermission } from './permission';
 import type { PermissionStore } from './permission';
 import { createRinger } from './ringer';
+import { createRingGate } from './ringGate';
 import { createAlertSync } from './sync';
-import type { AlertSync } from './sync';
-
-/** Time enough to lock the phone and see the alert arrive there. */
-const TEST_DELAY_SEC = 5;
+import type { AlertSync, Lanes } from './sync';
+import { sendTestAlert } from './testAlert';
+import { createAlertTimer } from './timer';
+import type { AlertTimer } from './timer';
+import { createTimeStopLane } from './timeStopLane';
 
 export interface Alerts {
-  sync: AlertSync;
+  rules: Readable<AlertRules>;
   permission: PermissionStore;
+  sync: AlertSync;
   timer: AlertTimer;
   needsOpenPage: boolean;
-  /** The candle alerts that Home may promise: pending in the system, with no gap. */
-  confirmed: Readable<PlannedAlert[]>;
   soundBlocked: Readable<boolean>;
   silenced: Readable<SoundName[]>;
   readSilenced(): Promise<void>;
@@ -43,25 +41,52 @@ export interface Alerts {
   clearDelivered(keepNewest: number): Promise<void>;
 }
 
-export function createAlerts(
-  services: Services,
-  preferences: Preferences,
-  timeStop: Readable<TimeStop>,
-  { language, clockJumps, checkClock }: DeviceWatch,
-  toasts: Toasts,
-): Alerts {
+interface Sources {
+  preferences: Preferences;
+  timeStop: Readable<TimeStop>;
+  foreground: Readable<boolean>;
+  watch: DeviceWatch;
+  toasts: Toasts;
+}
+
+/** Puts the alert engine together. docs/alerts.md describes how its parts work. */
+export function createAlerts(services: Services, sources: Sources): Alerts {
   const { clock, scheduler, speaker } = services;
+  const { preferences, timeStop, foreground, watch, toasts } = sources;
   const { timeframes, settings } = preferences;
+  const soundBlocked = createStore(false);
+  const silenced = createStore<SoundName[]>([]);
+  const rungByApp = new Set<string>();
+
   // A change of colour or zone leaves the rules equal, and so starts no sync.
   const rules = deriveData([timeframes, settings], () =>
     alertRules(timeframes.get(), settings.get()),
   );
-  const lanes = [timeStopLane(timeStop, clock), candleLane(rules)];
+  const lanes: Lanes = {
+    timeStop: createTimeStopLane(timeStop, (alert) => rungByApp.has(ringKey(alert))),
+    // The system would ring a nearer alert late, but out of sight that is better than not at all.
+    candles: createCandleLane(rules, () => (foreground.get() ? scheduler.traits.minLeadMs : 0)),
+  };
+  const isWanted = (alert: AlertRequest): boolean =>
+    Object.values(lanes).every((lane) => !lane.owns(alert.notificationId) || lane.wants(alert));
+
   const permission = createPermission(scheduler, toasts);
-  const sync = createAlertSync(services, lanes, permission, checkClock);
-  const ringer = createRinger(services, createRingGate(clock), toasts);
-  const soundBlocked = createStore(false);
-  const silenced = createStore<SoundName[]>([]);
+  const pending = createPendingList(services);
+  const sync = createAlertSync(clock, pending, permission, lanes, watch.checkClock);
+  const ringer = createRinger(services, createRingGate(clock, isWanted), toasts);
+  const timer = createAlertTimer(services, {
+    rules,
+    timeStop,
+    mayRingCandles: () => permission.get() === 'granted',
+    systemHolds: (lane, instant) =>
+      (permission.get() ?? 'granted') === 'granted' ? pending.holds(lanes[lane], instant) : 'no',
+    ring(alert) {
+      void ringer.ring(alert, 'app');
+      if (!lanes.timeStop.owns(alert.notificationId)) return;
+      rungByApp.add(ringKey(alert));
+      sync.update();
+    },
+  });
 
   function clearDelivered(keepNewest: number): Promise<void> {
     return scheduler
@@ -75,54 +100,45 @@ export function createAlerts(
       .catch(toasts.errorHandler('dismiss'));
   }
 
-  async function sendTest(): Promise<void> {
-    const main = timeframes.get().find((row) => row.id === settings.get().mainTimeframe);
-    const result = await scheduler.schedule({
-      notificationId: TEST_ALERT_ID,
-      fireAt: wholeSecond(clock.now()) + TEST_DELAY_SEC * 1000,
-      title: t('alert.testTitle'),
-      body: t('alert.testBody'),
-      sound: main?.sound ?? DEFAULT_SOUND,
+  function connect(beforeRing: () => void): void {
+    speaker.attach({ onBlockedChange: soundBlocked.set, onError: toasts.errorHandler('sound') });
+    scheduler.attach({
+      async onDue(alert) {
+        beforeRing();
+        return (await ringer.ring(alert, 'scheduler')) === 'system';
+      },
+      onDiscarded: (alert) => void ringer.ring(alert, 'discarded'),
+      onChange() {
+        void sync.run();
+        void clearDelivered(1);
+      },
+      onError: toasts.errorHandler('scheduler'),
     });
-    if (result === 'denied') throw new Error(t('coverage.offByPermission'));
-    toasts.show(t('settings.testAlertSet', { seconds: TEST_DELAY_SEC }));
+    rules.subscribe(sync.replan);
+    watch.language.subscribe(sync.replan);
+    watch.clockJumps.subscribe(() => {
+      pending.noteClockChange();
+      sync.replan();
+    });
+    [timeStop, permission, foreground].forEach((source) => source.subscribe(sync.update));
   }
 
   return {
-    sync,
+    rules,
     permission,
-    timer: createAlertTimer(clock, rules, permission, ringer),
+    sync,
+    timer,
     needsOpenPage: scheduler.needsOpenPage,
-    confirmed: derive([sync.report], () =>
-      sync.report
-        .get()
-        .confirmed.filter((request) => isCandleAlertId(request.notificationId))
-        .flatMap((request) => alertAt(rules.get(), request.fireAt) ?? []),
-    ),
     soundBlocked,
     silenced,
     readSilenced: () =>
       scheduler.silencedSounds().then(silenced.set, toasts.errorHandler('silenced')),
-    connect(beforeRing) {
-      speaker.attach({ onBlockedChange: soundBlocked.set, onError: toasts.errorHandler('sound') });
-      scheduler.attach({
-        async onDue(alert) {
-          beforeRing();
-          return (await ringer.ring(alert, 'scheduler')) === 'system';
-        },
-        onChange() {
-          void sync.run();
-          void clearDelivered(1);
-        },
-        onError: toasts.errorHandler('scheduler'),
-      });
-      rules.subscribe(sync.replan);
-      language.subscribe(sync.replan);
-      clockJumps.subscribe(sync.resubmit);
-      timeStop.subscribe(sync.run);
-      permission.subscribe(sync.run);
-    },
-    sendTest: () => sendTest().catch(toasts.errorHandler('testAlert')),
+    connect,
+    sendTest: () =>
+      sendTestAlert(services, preferences, permission).then(
+        (seconds) => toasts.show(t('settings.testAlertSet', { seconds })),
+        toasts.errorHandler('testAlert'),
+      ),
     preview: (sound) => void speaker.preview(sound),
     clearDelivered,
   };

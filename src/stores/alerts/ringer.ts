@@ -5,8 +5,11 @@ import type { SoundOutcome } from '../../services/sound/Speaker';
 import type { Toasts } from '../toasts';
 import type { RingGate } from './ringGate';
 
-/** Who found the alert due: the scheduler that held it, or the app's own timer. */
-export type RingSource = 'scheduler' | 'app';
+/**
+ * Who found the alert due: the scheduler that held it, or the app's own timer. `discarded` is one
+ * that has passed the gate, but that the phone then threw away.
+ */
+export type RingSource = 'scheduler' | 'app' | 'discarded';
 
 /** `dropped`: the gate stopped it. `system`: the phone's notification makes the sound. */
 export type RingOutcome = SoundOutcome | 'dropped' | 'system';
@@ -23,7 +26,7 @@ export function createRinger(
 ): Ringer {
   return {
     async ring(alert, source) {
-      if (!gate(alert)) return 'dropped';
+      if (source !== 'discarded' && !gate(alert)) return 'dropped';
       if (source === 'scheduler' && !scheduler.notify) return 'system';
 
       const outcome = await speaker.ring(ringKey(alert), alert.sound);

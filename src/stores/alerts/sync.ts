@@ -1,149 +1,175 @@
-import { diffLane } from '../../core/alertDiff';
-import type { AlertLane, LaneDiff } from '../../core/alertDiff';
-import type { AlertRequest } from '../../core/alertRequest';
-import type { Services } from '../../services/Services';
+import { DELIVERY_GRACE_MS } from '../../core/alertRequest';
+import { cancelSteps } from '../../core/alertSteps';
+import type { Step } from '../../core/alertSteps';
+import type { Timers } from '../../core/everySecond';
 import { createStore } from '../store';
 import type { Readable } from '../store';
 import { describeCause } from '../toasts';
+import type { Lane } from './Lane';
+import type { PendingList } from './pendingList';
 import type { PermissionStore } from './permission';
 
-/** Tries in a row before a pass gives up. A background launch gets no later one. */
+/** Tries at one call, and rounds of one pass, before it gives up. A background launch gets no more. */
 const ATTEMPTS = 3;
 const RETRY_AFTER_MS = 5000;
 
 /** The system's own signal comes sooner; this covers an alert that leaves the list without one. */
 const RECHECK_AFTER_MS = 1000;
 
+export interface Lanes {
+  timeStop: Lane;
+  candles: Lane;
+}
+
 export interface SyncReport {
   phase: 'updating' | 'settled' | 'failed';
-  /** The alerts that were read back as pending, with no gap before any of them in its lane. */
-  confirmed: AlertRequest[];
+  /** For each lane, up to when its alerts were read back as pending, with no gap. */
+  confirmedUntil: Record<keyof Lanes, number>;
   cause?: string;
 }
 
 export interface AlertSync {
   report: Readable<SyncReport>;
-  /** Resolves once the system matches the latest state, or the pass has given up. */
+  /** Reads the system's list and puts it right. Resolves when that is done or has failed. */
   run(): Promise<void>;
   runIfDue(): void;
-  /** The plan has changed: withdraws what was reported, then runs. */
+  /** What is wanted has changed. A pass that is under way takes that up at its next step. */
+  update(): void;
+  /** Like `update`, and until the pass ends the report confirms nothing. */
   replan(): void;
-  /** The system's list can no longer be believed: writes every alert again. */
-  resubmit(): void;
 }
 
-const UPDATING: SyncReport = { phase: 'updating', confirmed: [] };
+const UPDATING: SyncReport = { phase: 'updating', confirmedUntil: { timeStop: 0, candles: 0 } };
 
-/** Keeps the system's pending list equal to what the lanes want, one pass at a time. */
+/**
+ * Keeps the system's pending list equal to what the lanes want. It makes one call at a time and
+ * chooses each from the latest state, so nothing is ever queued behind work that has gone stale.
+ */
 export function createAlertSync(
-  { clock, scheduler }: Services,
-  lanes: AlertLane[],
+  clock: Timers,
+  pending: PendingList,
   permission: PermissionStore,
+  lanes: Lanes,
   checkClock: () => void,
 ): AlertSync {
   const report = createStore(UPDATING);
-  let submitted = new Set<string>();
+  /** How often each call has failed in this pass. */
+  const failures = new Map<string, number>();
   let running: Promise<void> | null = null;
-  let attemptsLeft = 0;
-  let requests = 0;
+  let roundsLeft = 0;
+  let mustRead = false;
   let dueAt = Infinity;
   let lastError: unknown;
 
   const noteError = (cause: unknown): void => void (lastError = cause);
 
-  function diff(lane: AlertLane, pending: AlertRequest[]): LaneDiff {
-    const allowed = permission.get() === 'granted' ? lane : { ...lane, wanted: () => [] };
-    return diffLane(allowed, pending, submitted, clock.now());
-  }
-
-  async function readPending(): Promise<AlertRequest[]> {
-    const [pending] = await Promise.all([scheduler.listPending(), permission.refresh()]);
-    const listed = new Set(pending.map((request) => request.notificationId));
-    submitted = new Set([...submitted].filter((id) => listed.has(id)));
-    return pending;
-  }
-
-  async function applyDiff(lane: AlertLane, pending: AlertRequest[]): Promise<void> {
-    const cancelled = new Set<AlertRequest>();
-    await Promise.all(
-      diff(lane, pending).cancel.map((request) =>
-        scheduler.cancel(request.notificationId).then(() => cancelled.add(request), noteError),
-      ),
-    );
-
-    // Planned again, as the time and the user's choices may have moved on during the cancels.
-    const remaining = pending.filter((request) => !cancelled.has(request));
-    // Held here, so that a write begun before a clock jump does not count as made after it.
-    const ledger = submitted;
-    await Promise.all(
-      diff(lane, remaining).write.map((request) =>
-        scheduler.schedule(request).then((result) => {
-          if (result === 'scheduled') ledger.add(request.notificationId);
-        }, noteError),
-      ),
-    );
-  }
-
-  function finish(phase: SyncReport['phase'], confirmed: AlertRequest[], nextAt: number): void {
-    running = null;
-    dueAt = nextAt;
-    report.set({
-      phase,
-      confirmed,
-      cause: phase === 'failed' ? describeCause(lastError) : undefined,
-    });
-  }
-
-  function giveUp(confirmed: AlertRequest[]): void {
-    finish('failed', confirmed, clock.now() + RETRY_AFTER_MS);
-  }
-
-  // Every round starts from the system's own list, so the last one is the proof of those before it.
-  async function pass(): Promise<void> {
-    lastError = undefined;
-    for (;;) {
-      const requestsSeen = requests;
-      const pending = await readPending().catch(noteError);
-      // Between two ticks too, or a pass could vouch for alerts that a moved clock has spoiled.
-      checkClock();
-      const diffs = pending ? lanes.map((lane) => diff(lane, pending)) : null;
-      const confirmed = diffs?.flatMap((lane) => lane.confirmed) ?? report.get().confirmed;
-
-      if (diffs?.every(({ cancel, write }) => cancel.length + write.length === 0)) {
-        if (requestsSeen !== requests) continue;
-        const firstFireAt = Math.min(...diffs.map((lane) => lane.firstFireAt));
-        return finish('settled', confirmed, firstFireAt + RECHECK_AFTER_MS);
-      }
-      if (attemptsLeft-- === 0) return giveUp(confirmed);
-      if (pending) await Promise.all(lanes.map((lane) => applyDiff(lane, pending)));
+  function* candidates(): Generator<Step, undefined> {
+    for (const lane of [lanes.timeStop, lanes.candles]) {
+      const state = pending.stateOf(lane);
+      yield* permission.get() === 'granted' ? lane.steps(state) : cancelSteps(lane.unwanted(state));
     }
   }
 
-  function run(): Promise<void> {
-    requests += 1;
-    attemptsLeft = ATTEMPTS;
+  const callName = (step: Step, call: keyof Step): string =>
+    `${call} ${step[call]?.notificationId}`;
+
+  function nextStep(): Step | undefined {
+    // Between two ticks too, or a pass could confirm alerts that a moved clock has spoiled.
+    checkClock();
+    for (const step of candidates()) {
+      const tries = (call: keyof Step): number => failures.get(callName(step, call)) ?? 0;
+      if (Math.max(tries('cancel'), tries('write')) < ATTEMPTS) return step;
+    }
+    return undefined;
+  }
+
+  async function take(step: Step): Promise<void> {
+    let call: keyof Step = 'cancel';
+    try {
+      if (step.cancel) await pending.cancel(step.cancel);
+      call = 'write';
+      if (step.write && (await pending.write(step.write)) === 'denied') mustRead = true;
+    } catch (cause) {
+      noteError(cause);
+      failures.set(callName(step, call), (failures.get(callName(step, call)) ?? 0) + 1);
+    }
+  }
+
+  async function read(): Promise<boolean> {
+    mustRead = false;
+    const results = await Promise.allSettled([permission.refresh(), pending.read()]);
+    results.forEach((result) => result.status === 'rejected' && noteError(result.reason));
+    return results.every((result) => result.status === 'fulfilled');
+  }
+
+  function confirmedUntil(lane: Lane): number {
+    return permission.get() === 'granted' ? lane.confirmedUntil(pending.stateOf(lane)) : 0;
+  }
+
+  /** Just after the next request leaves the list, which frees its place. */
+  function recheckAt(): number {
+    const times = pending.get()?.map((request) => request.fireAt) ?? [];
+    const since = clock.now() - DELIVERY_GRACE_MS;
+    return Math.min(...times.filter((fireAt) => fireAt >= since)) + RECHECK_AFTER_MS;
+  }
+
+  function finish(next: SyncReport): void {
+    running = null;
+    dueAt = next.phase === 'settled' ? recheckAt() : clock.now() + RETRY_AFTER_MS;
+    report.set(next);
+  }
+
+  function giveUp(confirmed: SyncReport['confirmedUntil']): void {
+    finish({ phase: 'failed', confirmedUntil: confirmed, cause: describeCause(lastError) });
+  }
+
+  // Every round starts from the system's own list, so the last one proves those before it.
+  async function pass(): Promise<void> {
+    lastError = undefined;
+    for (;;) {
+      if (!(await read())) {
+        if (roundsLeft-- === 0) return giveUp(report.get().confirmedUntil);
+        continue;
+      }
+      let step = nextStep();
+      if (step ? roundsLeft-- === 0 : !mustRead) {
+        const confirmed = {
+          timeStop: confirmedUntil(lanes.timeStop),
+          candles: confirmedUntil(lanes.candles),
+        };
+        const done = candidates().next().done;
+        return done ? finish({ phase: 'settled', confirmedUntil: confirmed }) : giveUp(confirmed);
+      }
+      while (step) {
+        await take(step);
+        step = mustRead ? undefined : nextStep();
+      }
+    }
+  }
+
+  function start(): Promise<void> {
+    failures.clear();
+    roundsLeft = ATTEMPTS;
     // Whatever goes wrong, the pass must end, or no later one could start.
     return (running ??= pass().catch((cause) => {
       noteError(cause);
-      giveUp([]);
+      giveUp(UPDATING.confirmedUntil);
     }));
-  }
-
-  function replan(): void {
-    report.set(UPDATING);
-    void run();
   }
 
   return {
     report,
-    run,
-    runIfDue() {
-      if (!running && clock.now() >= dueAt) void run();
+    run() {
+      mustRead = true;
+      return start();
     },
-    replan,
-    resubmit() {
-      submitted = new Set();
-      replan();
+    runIfDue() {
+      if (!running && clock.now() >= dueAt) void start();
+    },
+    update: () => void start(),
+    replan() {
+      report.set(UPDATING);
+      void start();
     },
   };
 }

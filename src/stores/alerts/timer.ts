@@ -1,38 +1,88 @@
-import { alertsDue } from '../../core/alertPlan';
+import { alertsAfter } from '../../core/alertPlan';
 import type { AlertRules } from '../../core/alertPlan';
-import { candleRequest } from './lanes';
-import type { Permission } from '../../services/scheduler/AlertScheduler';
-import type { Timers } from '../../core/everySecond';
+import { RACE_MS } from '../../core/alertRequest';
+import type { AlertRequest } from '../../core/alertRequest';
+import { TIME_STOP_SOUND } from '../../core/timeStop';
+import type { TimeStop } from '../../core/timeStop';
+import type { Services } from '../../services/Services';
 import type { Readable } from '../store';
-import type { Ringer } from './ringer';
+import { candleRequest } from './candleLane';
+import type { Holding } from './pendingList';
+import type { Lanes } from './sync';
+import { timeStopRequest } from './timeStopLane';
 
-/** Short mode's route: 1m and 5m ring from the ticker and never reach the system. */
+/** A candle alert that the timer finds later than this is dropped. */
+const LATEST_MS = 2000;
+
+/** A sound is loaded this long before it is due. */
+const PREPARE_MS = 5000;
+
+/**
+ * The open app rings whatever the system does not hold: 1m and 5m in short mode, an alert that
+ * could not be set in time, and a Time Stop without permission. One instant has one owner.
+ */
 export interface AlertTimer {
-  ringDue(): void;
+  ringDueCandles(): void;
+  ringDueTimeStop(): void;
   /** Forgets the time spent away, so that nothing from it is replayed. */
   skipToNow(): void;
 }
 
+interface Sources {
+  rules: Readable<AlertRules>;
+  timeStop: Readable<TimeStop>;
+  /** False while the bell is disabled, when nothing may ring that it could not stop. */
+  mayRingCandles(): boolean;
+  systemHolds(lane: keyof Lanes, instant: number): Holding;
+  ring(alert: AlertRequest): void;
+}
+
 export function createAlertTimer(
-  clock: Timers,
-  rules: Readable<AlertRules>,
-  permission: Readable<Permission | null>,
-  ringer: Ringer,
+  { clock, scheduler, speaker }: Services,
+  { rules, timeStop, mayRingCandles, systemHolds, ring }: Sources,
 ): AlertTimer {
   let checkedUntil = clock.now();
+  /** The Time Stop that was seen running with the app open, until its end has been dealt with. */
+  let watchedId: string | null = null;
+
+  function watchTimeStop(): void {
+    if (timeStop.get().state === 'running') watchedId = timeStop.get().id;
+  }
+  timeStop.subscribe(watchTimeStop);
 
   return {
-    ringDue() {
-      // The bell is disabled without permission, so nothing may ring that it could not stop.
-      if (permission.get() !== 'granted') return;
-      const since = checkedUntil;
-      checkedUntil = clock.now();
-      for (const due of alertsDue(rules.get(), since, checkedUntil)) {
-        if (due.route === 'app') void ringer.ring(candleRequest(due), 'app');
+    ringDueCandles() {
+      if (!mayRingCandles()) return;
+      const nowMs = clock.now();
+      const since = Math.max(checkedUntil, nowMs - LATEST_MS - 1);
+      checkedUntil = nowMs;
+      for (const alert of alertsAfter(rules.get(), since, { untilMs: nowMs + PREPARE_MS })) {
+        const holding = systemHolds('candles', alert.fireAt);
+        if (holding !== 'no' && !(holding === 'unknown' && alert.route === 'app')) continue;
+        if (alert.fireAt > nowMs) speaker.prepare?.(alert.sound);
+        else ring(candleRequest(alert));
+      }
+    },
+    ringDueTimeStop() {
+      const timer = timeStop.get();
+      const lateMs = clock.now() - timer.deadline;
+      if (timer.id !== watchedId || timer.state === 'cancelled' || lateMs < -PREPARE_MS) return;
+      const holding = systemHolds('timeStop', timer.deadline);
+      if (timer.state === 'running') {
+        if (holding === 'no') speaker.prepare?.(TIME_STOP_SOUND);
+      } else if (holding === 'yes') {
+        watchedId = null;
+      } else if (holding === 'no' || lateMs >= RACE_MS) {
+        // An unproven request has had its moment to ring by now.
+        watchedId = null;
+        ring(timeStopRequest(timer));
       }
     },
     skipToNow() {
       checkedUntil = clock.now();
+      // A hidden page has no system behind it, so there a Time Stop is watched throughout.
+      if (!scheduler.needsOpenPage) watchedId = null;
+      watchTimeStop();
     },
   };
 }

@@ -1,0 +1,107 @@
+// Alerts that are only moments away, or that the system or the app is slow to deal with.
+import { openPhone } from '../support/phone';
+import { MINUTE, SECOND, utc } from '../support/time';
+
+const sounds = (phone) => [...phone.heard(), ...phone.heardInApp()];
+
+describe.each(['ios', 'android'])('on %s', (os) => {
+  async function open(options, deliveryLagMs = 0) {
+    const phone = await openPhone({ os, rows: { '4H': {} }, ...options });
+    phone.system.deliveryLagMs = deliveryLagMs;
+    await phone.choose({ '1m': {} });
+    return phone;
+  }
+
+  test.each([
+    [10 * SECOND, ['12:01:10 1m candle closed']],
+    [10 * SECOND + 1, []],
+  ])('with the app open, a delivery %i ms late gives %j', async (lagMs, heard) => {
+    const phone = await open({}, lagMs);
+    await phone.clock.advanceTo(utc('12:01:30'));
+    expect(sounds(phone)).toEqual(heard);
+  });
+
+  test.each(['fails', 'is slow', 'works'])(
+    'a switch to short mode 83 ms before a close rings once, when a cancel %s and the user leaves',
+    async (how) => {
+      const phone = await open({}, 1000);
+      await phone.clock.advanceTo(utc('12:00:59.917'));
+      phone.system.callMs = how === 'is slow' ? 200 : 0;
+      phone.system.failWhen = (call) => call === 'cancel' && how === 'fails';
+      phone.app.editSettings({ shortMode: true });
+      await phone.clock.advance(200);
+      await phone.leave();
+      await phone.clock.advance(30 * SECOND);
+      expect(sounds(phone)).toEqual(['12:01:01 1m candle closed']);
+    },
+  );
+
+  test('an alert that the library discards during a stall is rung by the app', async () => {
+    const phone = await open();
+    await phone.clock.advanceTo(utc('12:00:59.500'));
+    phone.process.suspend();
+    await phone.clock.advance(4500);
+    phone.process.resume();
+    await phone.clock.advance(30 * SECOND);
+    expect([phone.heard(), phone.heardInApp()]).toEqual([[], ['12:01:04 tick']]);
+  });
+
+  test('the open app rings an alert that the system would not take', async () => {
+    const phone = await openPhone({ os, rows: { '1m': {} }, settings: { alertsOn: false } });
+    phone.system.failWhen = (call) => call === 'schedule';
+    phone.app.editSettings({ alertsOn: true });
+    await phone.clock.advance(MINUTE);
+    expect(sounds(phone)).toEqual(['12:01:00 tick']);
+  });
+
+  test('the open app silences an alert that the bell could not cancel', async () => {
+    const phone = await open();
+    phone.system.failWhen = (call) => call === 'cancel';
+    phone.app.editSettings({ alertsOn: false });
+    await phone.clock.advance(MINUTE);
+    expect(sounds(phone)).toEqual([]);
+  });
+});
+
+describe('Android, which holds an alarm to at least 5 s ahead,', () => {
+  const open = (options) => openPhone({ os: 'android', rows: { '1m': {} }, ...options });
+
+  test.each([1, 4, 5, 7])('is not asked to rewrite one %i s before it', async (seconds) => {
+    const phone = await open();
+    phone.kill();
+    await phone.clock.advanceTo(utc('12:01') - seconds * SECOND);
+    await phone.launch();
+    await phone.clock.advance(20 * SECOND);
+    expect(sounds(phone)).toEqual(['12:01:00 1m candle closed']);
+    expect(phone.system.writes.filter(({ id }) => id.endsWith(utc('12:01')))).toEqual([]);
+  });
+
+  test('gets no write on an unlock after a sleep', async () => {
+    const phone = await open({ rows: { '1H': {} } });
+    await phone.leave();
+    await phone.clock.advance(30 * MINUTE);
+    phone.process.sleep(15 * MINUTE);
+    await phone.return();
+    expect(phone.system.writes).toEqual([]);
+  });
+
+  test.each([
+    ['stays', () => {}, '12:01:00 tick'],
+    ['leaves', (phone) => phone.leave(), '12:01:02 1m candle closed'],
+  ])('rings an alert turned on 3 s before it once, when the user %s', async (_, act, heard) => {
+    const phone = await open({ at: '12:00:57' });
+    await act(phone);
+    await phone.clock.advance(20 * SECOND);
+    expect(sounds(phone)).toEqual([heard]);
+  });
+});
+
+test('audio is prepared only in the seconds before the app’s own sound', async () => {
+  const phone = await openPhone({ rows: { '1m': {} } });
+  await phone.clock.advanceTo(utc('12:01:30'));
+  phone.app.editSettings({ shortMode: true });
+  await phone.clock.advanceTo(utc('12:01:54'));
+  expect(phone.prepared).toEqual([]);
+  await phone.clock.advance(SECOND);
+  expect(phone.prepared).toEqual(['tick']);
+});

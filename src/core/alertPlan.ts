@@ -1,3 +1,5 @@
+import { isInHours, nextCloseInHours } from './alertHours';
+import type { AlertHours } from './alertHours';
 import { nextClose } from './candles';
 import { isShort } from './timeframes';
 import type { OffsetSec, SoundName, TimeframeConfig, TimeframeId } from './timeframes';
@@ -12,6 +14,7 @@ export const HORIZON_MS = 365 * DAY_MS;
 export interface AlertSettings {
   alertsOn: boolean;
   shortMode: boolean;
+  alertHours?: AlertHours | null;
 }
 
 /** `app`: 1m and 5m in short mode, which only the open app rings. `system`: all others. */
@@ -23,6 +26,8 @@ interface AlertRule {
   offsetSec: OffsetSec;
   sound: SoundName;
   route: Route;
+  /** Null when it rings day and night. */
+  hours: AlertHours | null;
 }
 
 /**
@@ -44,28 +49,42 @@ export interface PlannedAlert {
 
 export function alertRules(
   timeframes: readonly TimeframeConfig[],
-  { alertsOn, shortMode }: AlertSettings,
+  { alertsOn, shortMode, alertHours = null }: AlertSettings,
 ): AlertRules {
   return timeframes
-    .filter(({ enabled }) => alertsOn && enabled)
+    .filter(({ enabled, rings }) => alertsOn && enabled && rings !== 'never')
     .sort((a, b) => b.periodSec - a.periodSec)
-    .map(({ id, periodSec, offsetSec, sound }) => ({
+    .map(({ id, periodSec, offsetSec, sound, rings }) => ({
       timeframeId: id,
       periodSec,
       offsetSec,
       sound,
       route: shortMode && isShort(id) ? 'app' : 'system',
+      hours: rings === 'always' ? null : alertHours,
     }));
 }
 
-function nextFire({ offsetSec, periodSec }: AlertRule, afterMs: number): number {
+/** The rule's first alert after `afterMs`, or some instant after `untilMs`. */
+function nextFire(
+  { hours, offsetSec, periodSec }: AlertRule,
+  afterMs: number,
+  untilMs: number,
+): number {
   const offsetMs = offsetSec * 1000;
-  return nextClose(afterMs + offsetMs, periodSec) - offsetMs;
+  const closeAt = hours
+    ? nextCloseInHours(hours, periodSec, afterMs + offsetMs, untilMs + offsetMs)
+    : nextClose(afterMs + offsetMs, periodSec);
+  return closeAt - offsetMs;
+}
+
+function firesAt({ hours, offsetSec, periodSec }: AlertRule, fireAt: number): boolean {
+  const closeAt = fireAt + offsetSec * 1000;
+  return closeAt % (periodSec * 1000) === 0 && (!hours || isInHours(hours, closeAt));
 }
 
 /** The one alert of an instant: that of the largest timeframe due then, if any is. */
 export function alertAt(rules: AlertRules, fireAt: number): PlannedAlert | null {
-  const [winner, ...losers] = rules.filter((rule) => nextFire(rule, fireAt - 1) === fireAt);
+  const [winner, ...losers] = rules.filter((rule) => firesAt(rule, fireAt));
   if (!winner) return null;
   const { timeframeId, offsetSec, sound, route } = winner;
   const outranked = losers.map((rule) => rule.timeframeId);
@@ -81,14 +100,14 @@ export function* alertsAfter(
 ): Generator<PlannedAlert, undefined> {
   const cursors = rules
     .filter((rule) => !route || rule.route === route)
-    .map((rule) => ({ rule, at: nextFire(rule, afterMs) }));
+    .map((rule) => ({ rule, at: nextFire(rule, afterMs, untilMs) }));
   for (;;) {
     const fireAt = Math.min(...cursors.map(({ at }) => at));
     if (fireAt > untilMs) return;
     const alert = alertAt(rules, fireAt);
     if (alert && (!route || alert.route === route)) yield alert;
     for (const cursor of cursors) {
-      if (cursor.at === fireAt) cursor.at = nextFire(cursor.rule, fireAt);
+      if (cursor.at === fireAt) cursor.at = nextFire(cursor.rule, fireAt, untilMs);
     }
   }
 }

@@ -1,3 +1,4 @@
+import type { AlertHours } from './alertHours';
 import { DEFAULT_TIMEFRAME } from './timeframes';
 import type { TimeframeId } from './timeframes';
 import type { Zone } from './zones';
@@ -20,6 +21,7 @@ export interface Settings {
   format: ClockFormat;
   alertsOn: boolean;
   shortMode: boolean;
+  alertHours: AlertHours | null;
   mainTimeframe: TimeframeId;
   darkBg: boolean;
   timerColor: TimerColor;
@@ -34,6 +36,7 @@ export const DEFAULT_SETTINGS: Settings = {
   format: 'HHmmss',
   alertsOn: true,
   shortMode: false,
+  alertHours: null,
   mainTimeframe: DEFAULT_TIMEFRAME,
   darkBg: true,
   timerColor: TIMER_COLORS[0],

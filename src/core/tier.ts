@@ -3,7 +3,9 @@ import type { Settings } from './settings';
 import { DEFAULT_SOUND } from './timeframes';
 import type { TimeframeConfig, TimeframeId } from './timeframes';
 
-export type TimeframePatch = Partial<Pick<TimeframeConfig, 'enabled' | 'offsetSec' | 'sound'>>;
+export type TimeframePatch = Partial<
+  Pick<TimeframeConfig, 'enabled' | 'offsetSec' | 'sound' | 'rings'>
+>;
 
 /** A change that the user asks for. It is data, so a locked one can wait for a purchase. */
 export type Edit =

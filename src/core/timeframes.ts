@@ -20,6 +20,10 @@ export const SOUNDS = ['tick', 'bell', 'pulse', 'wood'] as const;
 export type SoundName = (typeof SOUNDS)[number];
 export const DEFAULT_SOUND: SoundName = 'tick';
 
+/** When a timeframe rings. With no alert hours set, `inHours` is day and night. */
+export const RING_CHOICES = ['inHours', 'always', 'never'] as const;
+export type RingChoice = (typeof RING_CHOICES)[number];
+
 export const DEFAULT_TIMEFRAME: TimeframeId = '1H';
 
 export interface TimeframeConfig {
@@ -28,6 +32,7 @@ export interface TimeframeConfig {
   enabled: boolean;
   offsetSec: OffsetSec;
   sound: SoundName;
+  rings: RingChoice;
   /** ISO time of the user's last edit of this row. */
   updatedAt: string;
 }
@@ -39,6 +44,7 @@ export function defaultConfig(id: TimeframeId): TimeframeConfig {
     enabled: id === DEFAULT_TIMEFRAME,
     offsetSec: 0,
     sound: DEFAULT_SOUND,
+    rings: 'inHours',
     updatedAt: new Date(0).toISOString(),
   };
 }

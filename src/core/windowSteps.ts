@@ -66,5 +66,5 @@ export function* windowSteps(
   const window = planned.slice(0, WINDOW_SIZE - inDelivery.length);
   const comparison = compareRequests(state, window);
   yield* fillSteps(state, comparison, window, lastNote);
-  yield* cancelSteps([...comparison.wrong, ...comparison.surplus]);
+  yield* comparison.removeSteps();
 }

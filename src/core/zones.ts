@@ -23,9 +23,12 @@ export const DAY_MS = 86_400_000;
 /** Zones change their offset only on a UTC quarter hour. */
 export const OFFSET_STEP_MS = 900_000;
 
-const OFFSET_CACHE_SIZE = 256;
+/** No zone changes its offset and changes it back within a week. */
+const WEEK_MS = 7 * DAY_MS;
+
+const OFFSET_CACHE_SIZE = 1024;
 const formats = new Map<string, Intl.DateTimeFormat>();
-const offsets = new Map<string, number>();
+const offsets = new Map<string, Map<number, number>>();
 
 // Always en-US with a named zone: Hermes keeps a stale default zone, and `hour12` prints 24:00.
 function formatIn(timeZone: string): Intl.DateTimeFormat {
@@ -44,15 +47,19 @@ function formatIn(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
+export function isKnownZone(timeZone: string): boolean {
+  try {
+    formatIn(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** The IANA name to print in. A device zone that `Intl` does not know is shown, and named, as UTC. */
 export function resolveZone(zone: Zone, deviceZone: string | null): string {
   const name = zone === 'device' ? (deviceZone ?? 'UTC') : IANA_NAMES[zone];
-  try {
-    formatIn(name);
-    return name;
-  } catch {
-    return 'UTC';
-  }
+  return isKnownZone(name) ? name : 'UTC';
 }
 
 /** The listed zone with this IANA name, if there is one. */
@@ -60,19 +67,25 @@ export function listedZone(timeZone: string): Zone | undefined {
   return ZONES.find((zone) => zone !== 'device' && IANA_NAMES[zone] === timeZone);
 }
 
-/** The zone's distance from UTC at that instant. */
-export function zoneOffsetMs(ms: number, timeZone: string): number {
-  const stepStart = Math.floor(ms / OFFSET_STEP_MS) * OFFSET_STEP_MS;
-  const key = `${timeZone} ${stepStart}`;
-  let offset = offsets.get(key);
+function readOffset(ms: number, timeZone: string): number {
+  const cache = offsets.get(timeZone) ?? new Map<number, number>();
+  let offset = cache.get(ms);
   if (offset === undefined) {
-    const printed = formatIn(timeZone).format(stepStart);
+    const printed = formatIn(timeZone).format(ms);
     const [month = NaN, day, year = NaN, hour, minute] = printed.match(/\d+/g)?.map(Number) ?? [];
-    offset = Date.UTC(year, month - 1, day, hour, minute) - stepStart;
-    if (offsets.size >= OFFSET_CACHE_SIZE) offsets.clear();
-    offsets.set(key, offset);
+    offset = Date.UTC(year, month - 1, day, hour, minute) - ms;
+    if (cache.size >= OFFSET_CACHE_SIZE) cache.clear();
+    offsets.set(timeZone, cache.set(ms, offset));
   }
   return offset;
+}
+
+/** The zone's distance from UTC at that instant. `Intl` is slow, so most weeks need it just once. */
+export function zoneOffsetMs(ms: number, timeZone: string): number {
+  const weekStart = Math.floor(ms / WEEK_MS) * WEEK_MS;
+  const offset = readOffset(weekStart, timeZone);
+  if (offset === readOffset(weekStart + WEEK_MS, timeZone)) return offset;
+  return readOffset(Math.floor(ms / OFFSET_STEP_MS) * OFFSET_STEP_MS, timeZone);
 }
 
 /** A date whose UTC fields read as the zone's wall clock does at that instant. */

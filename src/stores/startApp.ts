@@ -63,6 +63,7 @@ export function startApp(services: Services): App {
   const alerts = createAlerts(services, {
     preferences,
     timeStop: timeStop.timer,
+    windowRecord: records.alertWindow,
     foreground,
     watch,
     toasts,

@@ -21,18 +21,39 @@ const request = {
 };
 const scheduler = createPhoneScheduler(Notifications, 'ios');
 
-test('the library takes the trigger as a date, and not as one to deliver at once', async () => {
-  await scheduler.schedule(request);
-  expect(NativeScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
-    'candle-1',
-    expect.objectContaining({
-      title: 'Title',
-      sound: 'wood.wav',
-      interruptionLevel: 'timeSensitive',
-    }),
-    { type: 'date', timestamp: request.fireAt, channelId: 'alert-wood-v1' },
-  );
-});
+const AT = Date.UTC(2027, 11, 31, 23, 59, 50);
+const UTC = { type: 'calendar', timezone: 'UTC', second: 50 };
+
+test.each([
+  [{ notificationId: 'time-stop' }, { type: 'date', timestamp: AT, channelId: 'alert-wood-v1' }],
+  [{}, { ...UTC, repeats: false, year: 2027, month: 12, day: 31, hour: 23, minute: 59 }],
+  [
+    { repeatMs: 86_400_000, fireAt: AT % 86_400_000 },
+    { ...UTC, repeats: true, hour: 23, minute: 59 },
+  ],
+  [
+    { repeatMs: 3_600_000, fireAt: AT % 3_600_000 },
+    { ...UTC, repeats: true, minute: 59 },
+  ],
+  [
+    { repeatMs: 60_000, fireAt: AT % 60_000 },
+    { ...UTC, repeats: true },
+  ],
+])(
+  'the library takes the trigger of %j, and does not deliver it at once',
+  async (change, trigger) => {
+    await scheduler.schedule({ ...request, fireAt: AT, ...change });
+    expect(NativeScheduler.scheduleNotificationAsync).toHaveBeenLastCalledWith(
+      change.notificationId ?? 'candle-1',
+      expect.objectContaining({
+        title: 'Title',
+        sound: 'wood.wav',
+        interruptionLevel: 'timeSensitive',
+      }),
+      trigger,
+    );
+  },
+);
 
 test('the time and sound survive the string that Android reads data back in', async () => {
   const dataString = JSON.stringify({ fireAt: request.fireAt, sound: 'wood' });

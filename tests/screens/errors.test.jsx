@@ -24,7 +24,7 @@ test('a failed save is shown until it has been made good', async () => {
 });
 
 test('a crash offers a restart and leaves the scheduled alerts alone', async () => {
-  const user = await openScreens();
+  const user = await openScreens({ os: 'android' });
   const { app, system } = user.phone;
   system.writes.length = 0;
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});

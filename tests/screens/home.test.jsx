@@ -68,7 +68,7 @@ test('with permission refused the countdown runs, the bell is disabled and a but
   await user.press('tab-home');
   expect(maybe('permission-banner')).toBeNull();
   expect(byId('bell')).toBeChecked();
-  expect(phone.system.pending.size).toBe(61);
+  expect([...phone.system.pending.keys()]).toEqual(['time-stop', 'candle-every-3600000-at-0']);
 });
 
 test.each(['ios', 'android'])('a permission not yet given offers the prompt on %s', async (os) => {
@@ -79,7 +79,7 @@ test.each(['ios', 'android'])('a permission not yet given offers the prompt on %
   user.phone.system.promptAnswer = 'granted';
   await user.pressText('Allow');
   expect(maybe('permission-banner')).toBeNull();
-  expect(user.phone.pendingCandles()).toHaveLength(60);
+  expect(user.phone.pendingCandles()).toHaveLength(os === 'ios' ? 1 : 60);
 });
 
 test('with no timeframe on, Home says how to add one', async () => {

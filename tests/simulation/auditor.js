@@ -39,6 +39,7 @@ export function createAuditor(phone) {
   let seen = { wallMs: clock.now(), process: null, foreground: false };
   let debts = [];
   let rings = [];
+  let hindered = [];
   /** Things that happened to the phone or the app: { uptime, cause }. */
   let events = [];
   const rungInstants = new Set();
@@ -53,13 +54,7 @@ export function createAuditor(phone) {
     events.find(({ uptime, cause }) => uptime >= from && uptime <= to && causes.includes(cause))
       ?.cause;
   const hindrance = ({ fireAt, isTimeStop }) =>
-    system.hindered.findLast(
-      (one) =>
-        one.fireAt === fireAt &&
-        isCandle(one.id) !== isTimeStop &&
-        // The app is to blame for a pile that it has had time to clear.
-        (one.cause !== 'deliveredCap' || uncleared >= ANDROID_DELIVERED_CAP - 3),
-    )?.cause;
+    hindered.findLast((one) => one.fireAt === fireAt && isCandle(one.id) !== isTimeStop)?.cause;
 
   function owe(debt, excuse) {
     const uptime = clock.uptime() - Math.max(0, clock.now() - debt.fireAt);
@@ -113,6 +108,11 @@ export function createAuditor(phone) {
   }
 
   function listen() {
+    for (const one of system.hindered.splice(0)) {
+      // The app is to blame for a pile that it has had time to clear.
+      if (one.cause !== 'deliveredCap' || uncleared >= ANDROID_DELIVERED_CAP - 3)
+        hindered.push(one);
+    }
     for (const ring of system.rings.splice(0)) {
       const [timeframeId] = ring.title.match(/^\d+[mHD]/) ?? [];
       const sound = ring.sound?.replace('.wav', '');
@@ -190,8 +190,7 @@ export function createAuditor(phone) {
     }
     seen = { wallMs: clock.now(), process, foreground };
     dues.update(choices, foreground);
-    if (process && foreground && dues.isSettledAt(clock.now()) && system.delivered.size <= 2)
-      uncleared = 0;
+    if (foreground && dues.hasHadTimeForAll()) uncleared = 0;
     if (timeStopEnd && clock.uptime() > timeStopEnd.checkAt) checkTimeStopLength();
   }
 
@@ -244,7 +243,7 @@ export function createAuditor(phone) {
       debts = debts.filter((debt) => !isOld(debt, MEMORY_MS));
       rings = rings.filter((ring) => !isOld(ring, 3 * MEMORY_MS));
       events = events.filter((event) => !isOld(event, 3 * MEMORY_MS));
-      system.hindered = system.hindered.slice(-200);
+      hindered = hindered.slice(-200);
     },
     /** Runs `happen`, during which nothing can ring on time: `phoneOff` or `stall`. */
     async during(cause, happen) {

@@ -1,6 +1,7 @@
 /** How many system calls' worth of running time the app gets before each of these is owed. */
 const CALLS = { timeStop: 16, nearest: 32, window: 320 };
 const RETRY_MS = 6000;
+const HELD_BACK_MS = 4200;
 
 /** An alert that has just come due keeps its place in the window for this long. */
 const GRACE_MS = 10_000;
@@ -25,6 +26,7 @@ export function createDues({ clock, system }, os) {
     timeStopOwed: false,
     /** Whether the app has had time for the nearest alert in its current spell of running. */
     hasStarted: () => !!spell?.nearest,
+    hasHadTimeForAll: () => !!spell?.window && !failed,
     /** Whether nothing has got in the way since the app last had time for the nearest alert. */
     noteOwed: false,
 
@@ -74,7 +76,12 @@ export function createDues({ clock, system }, os) {
       if (failed && !foreground) return;
       const needs = (work) =>
         failed ? 2 * CALLS.window * system.callMs + RETRY_MS : CALLS[work] * system.callMs;
-      const ranMs = clock.uptime() - spell.uptime;
+      let ranMs = clock.uptime() - spell.uptime;
+      // Around a ring an iPhone's repeats are left alone, and that time does not count.
+      if (os === 'ios' && !spell.window) {
+        spell.nextRing ??= choices.walk(spell.wallMs - 2000, { limit: 1, route: 'any' })[0]?.fireAt;
+        if (spell.nextRing - 2000 <= clock.now()) ranMs -= HELD_BACK_MS;
+      }
       const from = clock.now() + marginMs;
 
       if (clock.uptime() - spell.timeStopFrom > needs('timeStop')) {
@@ -98,6 +105,7 @@ export function createDues({ clock, system }, os) {
     excuseFor(choices, fireAt) {
       const covers = (claim) => {
         if (fireAt <= claim.from) return false;
+        if (claim.count > 1 && os === 'ios' && choices.mustRepeat()) return true;
         const afterMs = claim.asOf - (claim.count > 1 ? GRACE_MS : 0);
         claim.endsAt ??= choices.walk(afterMs, { limit: claim.count }).at(-1)?.fireAt;
         return fireAt <= claim.endsAt;

@@ -1,10 +1,10 @@
 import { simulate } from './simulate';
 
-test.each(['android'])('30 random days on %s have no preventable fault', async (os) => {
+test.each(['ios', 'android'])('60 random days on %s have no preventable fault', async (os) => {
   const { faults, totals, events, peakCandles, peakPending } = await simulate({
     os,
     seed: 7,
-    days: 30,
+    days: 60,
   });
   expect(faults).toEqual({
     missed: [],

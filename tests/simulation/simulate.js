@@ -89,12 +89,20 @@ export async function simulate({ os, seed, days }) {
   }
 
   const editRow = (patch) => phone.app.edit({ kind: 'timeframe', id: pick(IDS), patch });
+  const someHours = () => ({
+    from: 30 * upTo(48),
+    to: 30 * upTo(48),
+    days: pick([[0, 1, 2, 3, 4, 5, 6], [0, 1, 2, 3, 4, 5, 6], [1, 2, 3, 4, 5], [upTo(7)]]),
+    timeZone: pick(ZONES),
+  });
   const isPro = () => phone.app.preferences.isPro.get();
   const EDITS = [
     () => editRow({ enabled: true }),
     () => editRow({ enabled: chance(0.3) }),
     () => editRow({ offsetSec: pick(POINTS) }),
     () => editRow({ sound: pick(TONES) }),
+    () => editRow({ rings: pick(['inHours', 'inHours', 'always', 'never']) }),
+    () => phone.app.editSettings({ alertHours: chance(0.4) ? someHours() : null }),
     () => phone.app.preferences.switchTo(pick(IDS)),
     () => phone.app.editSettings({ alertsOn: chance(0.85) }),
     () => phone.app.editSettings({ shortMode: chance(0.5) }),

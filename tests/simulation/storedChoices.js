@@ -1,4 +1,5 @@
-import { rows, walkAlerts } from '../support/oracle';
+import { countRepeats, rows, walkAlerts } from '../support/oracle';
+import { DAY } from '../support/time';
 
 const KEYS = ['settings', 'timeframes', 'entitlement', 'time-stop'];
 
@@ -8,18 +9,26 @@ function parse([settingsData, timeframesData, entitlement, timeStop]) {
     entitlement?.tier === 'pro' ? row : { ...row, sound: 'tick' },
   );
   const ringing = timeframes
-    .filter((row) => settings.alertsOn && row.enabled)
-    .map(({ id, offsetSec, sound }) => [
+    .filter((row) => settings.alertsOn && row.enabled && row.rings !== 'never')
+    .map(({ id, offsetSec, sound, rings }) => [
+      (rings !== 'always' && settings.alertHours) || null,
       id,
       offsetSec,
       sound,
       settings.shortMode && ['1m', '5m'].includes(id),
     ]);
+  const walk = (afterMs, options) => walkAlerts(timeframes, settings, afterMs, options);
+  let repeats;
   return {
     /** The same for choices that ring the same. */
     key: JSON.stringify(ringing),
     timeStop,
-    walk: (afterMs, options) => walkAlerts(timeframes, settings, afterMs, options),
+    walk,
+    /** Whether an iPhone must ring these for ever. With alert hours it may, but need not. */
+    mustRepeat: () =>
+      (repeats ??=
+        ringing.every(([hours]) => !hours) &&
+        countRepeats(walk(-1 + DAY, { untilMs: 2 * DAY - 1 })) <= 60),
   };
 }
 

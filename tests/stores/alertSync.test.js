@@ -1,6 +1,10 @@
 import { planWindow } from '../../src/core/alertPlan';
-import { openPhone } from '../support/phone';
+import { NO_REPEATS, openPhone as openAnyPhone } from '../support/phone';
 import { hms, HOUR, MINUTE, SECOND, utc } from '../support/time';
+
+// The rolling window, on both phones. repeats.test.js has the iPhone's other way.
+const openPhone = (options) =>
+  openAnyPhone({ ...options, settings: { ...NO_REPEATS, ...options?.settings } });
 
 const LAST = 'This is the last alert set. Open the app to keep them going.';
 const times = (phone) => phone.pendingCandles().map((entry) => entry.fireAt);
@@ -171,7 +175,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.app.alerts.permission.get()).toBe('denied');
   });
 
-  test('a cold start submits every alert again, which revives those a force-stop killed', async () => {
+  test('a cold start revives the alerts that a force-stop killed', async () => {
     const phone = await open();
     phone.app.timeStop.start(300);
     await phone.clock.settle();
@@ -179,7 +183,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     phone.system.forceStop();
     phone.system.writes.length = 0;
     await phone.launch();
-    expect(phone.system.writes).toHaveLength(61);
+    // An iPhone's calendar requests survive anything; only its Time Stop is in doubt.
+    expect(phone.system.writes).toHaveLength(os === 'ios' ? 1 : 61);
     phone.kill();
     await phone.clock.advance(HOUR);
     expect(phone.heard()).toEqual(['12:05:30 Time Stop: exit', '13:00:00 1H candle closed']);
@@ -232,7 +237,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.heard()).toEqual(['13:00:00 1H candle closed']);
   });
 
-  test('alerts written across a clock change are written once more', async () => {
+  test('alerts written across a clock change ring on time', async () => {
     const phone = await open({ settings: { alertsOn: false }, at: '12:10:00' });
     phone.system.callMs = 10;
     phone.app.editSettings({ alertsOn: true });
@@ -249,13 +254,16 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
   test('small corrections of the clock add up to a change', async () => {
     const phone = await open();
+    phone.app.timeStop.start(300);
+    await phone.clock.settle();
+    phone.system.writes.length = 0;
     const written = [];
     for (let corrections = 0; corrections < 2; corrections++) {
       phone.setClock(300);
       await phone.clock.advance(2 * SECOND);
       written.push(phone.system.writes.length);
     }
-    expect(written).toEqual([0, os === 'ios' ? 60 : 0]);
+    expect(written).toEqual([0, os === 'ios' ? 1 : 0]);
   });
 
   test('a clock stepped back just after a close does not ring it twice, but an hour back does', async () => {
@@ -424,4 +432,15 @@ test('the zone is read twice a minute, not on every tick', async () => {
   Object.defineProperty(phone, 'zone', { get: () => ++readings && 'UTC' });
   await phone.clock.advance(2 * MINUTE);
   expect(readings).toBe(4);
+});
+
+test('a burst of deliveries does not flood the system with calls', async () => {
+  const phone = await openPhone({ os: 'android', rows: { '1m': {} } });
+  let readings = 0;
+  phone.system.callMs = 10;
+  phone.system.afterCall = (call) => call === 'presented' && readings++;
+  phone.setClock(HOUR);
+  await phone.clock.advance(10 * SECOND);
+  expect(readings).toBe(2);
+  expect(confirmed(phone)).toHaveLength(60);
 });

@@ -93,3 +93,17 @@ test.each([
   await phone.clock.advance(10 * SECOND);
   expect(phone.heardInApp()).toEqual(heard);
 });
+
+test('the alert hours hold for it, but never for Time Stop or the test alert', async () => {
+  const alertHours = { from: 540, to: 720, days: [3], timeZone: 'UTC' };
+  const phone = await open(
+    { '1m': {} },
+    { at: '11:59:30', settings: { shortMode: true, alertHours } },
+  );
+  await phone.clock.advance(3 * MINUTE);
+  phone.app.timeStop.start(30);
+  await phone.app.alerts.sendTest();
+  await phone.clock.advance(MINUTE);
+  expect(phone.heardInApp()).toEqual(['12:00:00 tick']);
+  expect(phone.heard()).toEqual(['12:02:35 Test alert', '12:03:00 Time Stop: exit']);
+});

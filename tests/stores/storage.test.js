@@ -6,7 +6,7 @@ const SETTINGS = 'candle-close.settings';
 
 /** A phone holding what the first release stores, after `damage` has had a go at it. */
 function phoneWithData(damage = () => {}) {
-  const phone = createPhone();
+  const phone = createPhone({ os: 'android' });
   const records = JSON.parse(JSON.stringify(formatOne));
   damage(records);
   for (const [key, record] of Object.entries(records)) {
@@ -15,7 +15,12 @@ function phoneWithData(damage = () => {}) {
   return phone;
 }
 
-const stored = (name) => formatOne[`candle-close.${name}`].data;
+/** What format 1 held, with the fields that have been added since. */
+function stored(name) {
+  const { data } = formatOne[`candle-close.${name}`];
+  if (name === 'timeframes') return data.map((row) => ({ ...row, rings: 'inHours' }));
+  return name === 'settings' ? { ...data, alertHours: null } : data;
+}
 
 test('a first launch has the device zone and 1H at the close with the tick sound', async () => {
   const { preferences } = await createPhone().launch();
@@ -141,7 +146,7 @@ test('of several changes during one save, the last is what is stored', async () 
   ['seoul', 'tokyo', 'london'].forEach((zone) => phone.app.editSettings({ zone }));
   await phone.clock.settle();
   expect(JSON.parse(phone.disk.get(SETTINGS))).toMatchObject({
-    version: 1,
+    version: 2,
     data: { zone: 'london' },
   });
 });
@@ -169,3 +174,26 @@ test('fields in another order are no damage', async () => {
   const app = await phoneWithData((records) => reverse(records[SETTINGS])).launch();
   expect(app.toasts.current.get()).toBeNull();
 });
+
+test('format 1 is left as it is by a launch, and saved as the next version by a change', async () => {
+  const phone = phoneWithData();
+  const app = await phone.launch();
+  expect(JSON.parse(phone.disk.get(SETTINGS))).toEqual(formatOne[SETTINGS]);
+  const alertHours = { from: 570, to: 960, days: [1, 5], timeZone: 'America/New_York' };
+  app.editSettings({ alertHours });
+  app.edit({ kind: 'timeframe', id: '1D', patch: { rings: 'always' } });
+  const { preferences, toasts } = await phone.launch();
+  expect(preferences.settings.get()).toEqual({ ...stored('settings'), alertHours });
+  expect([preferences.timeframes.get()[6].rings, toasts.current.get()]).toEqual(['always', null]);
+});
+
+test.each([{ days: [] }, { from: 575 }, { to: 1440 }, { timeZone: 'Mars/Olympus' }])(
+  'alert hours with %j fall back to ringing day and night',
+  async (damage) => {
+    const alertHours = { from: 570, to: 960, days: [1], timeZone: 'UTC', ...damage };
+    const record = { version: 2, data: { ...stored('settings'), alertHours } };
+    const app = await phoneWithData((records) => (records[SETTINGS] = record)).launch();
+    expect(app.preferences.settings.get()).toEqual(stored('settings'));
+    expect(app.toasts.current.get().cause).toMatch(/^Settings: the damaged part/);
+  },
+);

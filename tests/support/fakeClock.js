@@ -6,6 +6,12 @@ export function createFakeClock(startMs) {
   let uptime = 0;
   let skew = startMs;
 
+  function fireNext() {
+    const timer = timers.shift();
+    uptime = Math.max(uptime, timer.at);
+    timer.callback();
+  }
+
   const clock = {
     now: () => uptime + skew,
     uptime: () => uptime,
@@ -27,11 +33,15 @@ export function createFakeClock(startMs) {
       const until = uptime + ms;
       await clock.settle();
       while (timers[0]?.at <= until) {
-        const timer = timers.shift();
-        uptime = Math.max(uptime, timer.at);
-        timer.callback();
+        fireNext();
         await clock.settle();
       }
+      uptime = until;
+    },
+    /** Much faster, for a phone on which no app runs: promises do not settle on the way. */
+    advanceAtOnce(ms) {
+      const until = uptime + ms;
+      while (timers[0]?.at <= until) fireNext();
       uptime = until;
     },
     advanceTo: (wallMs) => clock.advance(wallMs - clock.now()),

@@ -84,7 +84,8 @@ export function createFakeNotifications(os, clock) {
 
   function arm(entry, leastMs = 0) {
     disarm(entry);
-    const waitMs = Math.max(leastMs, entry.fireAt - clock.now()) + system.deliveryLagMs;
+    entry.lagMs = system.deliveryLagMs;
+    const waitMs = Math.max(leastMs, entry.fireAt - clock.now()) + entry.lagMs;
     entry.armed = clock.setTimer(() => void fire(entry), waitMs);
   }
 
@@ -92,9 +93,8 @@ export function createFakeNotifications(os, clock) {
     nextMatch(trigger, system.deviceZone(), afterMs);
 
   function rearm(entry) {
-    const inDelivery =
-      entry.fireAt <= clock.now() && clock.now() - entry.fireAt <= system.deliveryLagMs;
-    if (inDelivery) return;
+    const lateMs = clock.now() - entry.fireAt;
+    if (lateMs >= 0 && lateMs <= entry.lagMs) return;
     if (entry.trigger.type === 'calendar') entry.fireAt = nextTime(entry);
     arm(entry);
   }

@@ -44,6 +44,15 @@ export function wallClock(ms, timeZone) {
   return { weekday, minutes, offsetMs };
 }
 
+function inHours({ from, to, days, timeZone }, closeAt) {
+  const { weekday, minutes } = wallClock(closeAt, timeZone);
+  if (to > from) return days.includes(weekday) && minutes >= from && minutes <= to;
+  return (
+    (days.includes(weekday) && minutes >= from) ||
+    (days.includes((weekday + 6) % 7) && minutes <= to)
+  );
+}
+
 /** The alerts on one route in `(afterMs, untilMs]`, found by trying every close and alert point. */
 export function walkAlerts(
   timeframes,
@@ -52,7 +61,7 @@ export function walkAlerts(
   { untilMs = afterMs + 365 * 86_400_000, limit = Infinity, route = 'system' },
 ) {
   const enabled = IDS.map((id) => timeframes.find((row) => row.id === id)).filter(
-    (row) => row.enabled,
+    (row) => row.enabled && row.rings !== 'never',
   );
   const routeOf = ({ id }) => (settings.shortMode && ['1m', '5m'].includes(id) ? 'app' : 'system');
   const shortest = enabled.find((row) => route === 'any' || routeOf(row) === route);
@@ -61,7 +70,9 @@ export function walkAlerts(
 
   const stepMs = shortest.periodSec * 1000;
   for (let closeAt = afterMs - (afterMs % stepMs); closeAt <= untilMs + 30_000; closeAt += stepMs) {
-    const closing = enabled.filter((row) => closeAt % (row.periodSec * 1000) === 0).reverse();
+    const closes = enabled.filter((row) => closeAt % (row.periodSec * 1000) === 0).reverse();
+    const isQuiet = settings.alertHours && !inHours(settings.alertHours, closeAt);
+    const closing = closes.filter((row) => !isQuiet || row.rings === 'always');
     for (const offsetSec of [30, 20, 15, 10, 5, 0]) {
       const fireAt = closeAt - offsetSec * 1000;
       if (fireAt <= afterMs || fireAt > untilMs) continue;
@@ -80,4 +91,23 @@ export function walkAlerts(
     }
   }
   return found;
+}
+
+/** How many requests that repeat by the minute, hour or day these alerts of one whole day need. */
+export function countRepeats(alertsOfADay) {
+  const left = new Set(alertsOfADay);
+  let requests = 0;
+  for (const seconds of [60, 3600, 86_400]) {
+    const groups = new Map();
+    for (const alert of left) {
+      const key = `${alert.timeframeId} ${(alert.fireAt / 1000) % seconds}`;
+      groups.set(key, [...(groups.get(key) ?? []), alert]);
+    }
+    for (const group of groups.values()) {
+      if (group.length < 86_400 / seconds) continue;
+      requests++;
+      group.forEach((alert) => left.delete(alert));
+    }
+  }
+  return requests;
 }

@@ -131,6 +131,11 @@ export function createPhone({ os = 'ios', at = '12:00:30', zone = 'UTC', service
   return phone;
 }
 
+/** Rings all through the tests' days, but not in every week alike, so that an iPhone cannot repeat. */
+export const NO_REPEATS = {
+  alertHours: { from: 0, to: 0, days: [0, 1, 3, 4, 5, 6], timeZone: 'UTC' },
+};
+
 /** A phone with the app open and these timeframes chosen. */
 export async function openPhone({ rows = { '1H': {} }, settings, ...options } = {}) {
   const phone = createPhone(options);

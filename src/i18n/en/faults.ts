@@ -31,5 +31,6 @@ export const faults = {
     timeStop: 'Time Stop',
     entitlement: 'Plan',
     liveActivity: 'Live clock',
+    alertWindow: 'Alert history',
   },
 };

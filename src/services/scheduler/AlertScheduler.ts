@@ -1,19 +1,21 @@
-import type { AlertRequest } from '../../core/alertRequest';
+import type { Alert, AlertRequest } from '../../core/alertRequest';
 import type { SoundName } from '../../core/timeframes';
 
 export type Permission = 'undetermined' | 'granted' | 'denied';
 
 export interface SchedulerHooks {
-  /** An alert has come due while the app runs. True asks the system to show and sound it. */
-  onDue(alert: AlertRequest): Promise<boolean>;
+  /** A request has come due while the app runs. True asks the system to show and sound it. */
+  onDue(request: AlertRequest): Promise<boolean>;
   /** The system threw away an alert that it had been asked to sound. */
-  onDiscarded(alert: AlertRequest): void;
+  onDiscarded(request: AlertRequest): void;
   /** The pending list or the permission has changed by itself. */
   onChange(): void;
   onError(cause: unknown): void;
 }
 
 export interface SchedulerTraits {
+  /** Whether `schedule` takes a request with `repeatMs`. */
+  canRepeat: boolean;
   /** The system holds a request back until at least this long after it was written. */
   minLeadMs: number;
   /** Requests that are not durable count down an interval, which a clock change makes wrong. */
@@ -38,6 +40,6 @@ export interface AlertScheduler {
   /** Takes the delivered alerts that `pick` returns out of the notification list. */
   dismissDelivered(pick: (delivered: AlertRequest[]) => AlertRequest[]): Promise<void>;
   /** Shows a notification now. Only where the system sounds no alert by itself, as in a browser. */
-  notify?(alert: AlertRequest, silent: boolean): Promise<void>;
+  notify?(alert: Alert, silent: boolean): Promise<void>;
   attach(hooks: SchedulerHooks): void;
 }

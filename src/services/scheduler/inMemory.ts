@@ -37,7 +37,7 @@ export function createInMemoryScheduler(
   });
 
   return {
-    traits: { minLeadMs: 0, countsIntervals: false },
+    traits: { canRepeat: false, minLeadMs: 0, countsIntervals: false },
     isDurable: () => true,
     async schedule(request) {
       if (permission !== 'granted') return 'denied';

@@ -1,36 +1,17 @@
 import type * as Notifications from 'expo-notifications';
-import * as v from 'valibot';
 
 import type { AlertRequest } from '../../core/alertRequest';
-import { DEFAULT_SOUND, SOUNDS } from '../../core/timeframes';
+import { SOUNDS } from '../../core/timeframes';
 import type { SoundName } from '../../core/timeframes';
 import { t } from '../../i18n';
 import type { AlertScheduler, Permission, SchedulerHooks } from './AlertScheduler';
-
-/** Read-back loses the sound's name, and on iOS the time, so both also travel in `content.data`. */
-const CarriedData = v.object({ fireAt: v.number(), sound: v.picklist(SOUNDS) });
+import { channelId, fromNativeRequest, soundFile, toNativeRequest } from './phoneRequest';
 
 /** Reported from a device: AlarmManager holds an alarm to at least this far ahead. */
 const ANDROID_MIN_LEAD_MS = 5000;
 
 /** The Do Not Disturb mode that lets chosen channels through. Higher modes let none through. */
 const PRIORITY_ONLY = 2;
-
-// Android fixes a channel's sound when it is created: a changed sound needs a new version here.
-const channelId = (sound: SoundName): string => `alert-${sound}-v1`;
-const soundFile = (sound: SoundName): string => `${sound}.wav`;
-
-function readRequest({ identifier, content }: Notifications.NotificationRequest): AlertRequest {
-  const carried = v.safeParse(CarriedData, content.data);
-  return {
-    notificationId: identifier,
-    title: content.title ?? '',
-    // iOS reads an absent body back as null or as an empty string.
-    body: content.body || undefined,
-    // A request without our data counts as long overdue, so that its lane cancels or rewrites it.
-    ...(carried.success ? carried.output : { fireAt: 0, sound: DEFAULT_SOUND }),
-  };
-}
 
 function readPermission(answer: Notifications.NotificationPermissionsStatus): Permission {
   if (answer.status === 'granted') return 'granted';
@@ -42,6 +23,8 @@ export function createPhoneScheduler(api: typeof Notifications, os: string): Ale
   /** The name that each Android channel has been given in this run. */
   const channelNames: Partial<Record<SoundName, string>> = {};
   let hooks: SchedulerHooks | undefined;
+  /** The durable requests. Android has none: it lists alarms that a force-stop has killed. */
+  let onCalendar = new Set<string>();
   let lastPermission: Permission | undefined;
   /** The alerts that the system has been asked to sound and has not yet answered for. */
   const sounding = new Map<string, AlertRequest>();
@@ -50,7 +33,7 @@ export function createPhoneScheduler(api: typeof Notifications, os: string): Ale
   // The system plays the sound in the foreground too; the app adds none of its own.
   api.setNotificationHandler({
     async handleNotification({ request }) {
-      const alert = readRequest(request);
+      const alert = fromNativeRequest(request);
       const ring = (await hooks?.onDue(alert)) ?? true;
       if (ring) sounding.set(alert.notificationId, alert);
       hooks?.onChange();
@@ -89,38 +72,30 @@ export function createPhoneScheduler(api: typeof Notifications, os: string): Ale
 
   return {
     traits: {
+      canRepeat: os === 'ios',
       minLeadMs: os === 'android' ? ANDROID_MIN_LEAD_MS : 0,
       countsIntervals: os === 'ios',
     },
     needsOpenPage: false,
-    // Android lists alarms that a force-stop has killed.
-    isDurable: () => false,
-    async schedule({ notificationId, fireAt, title, body, sound }) {
+    isDurable: (notificationId) => onCalendar.has(notificationId),
+    async schedule(request) {
       // The library schedules without permission and reports success. A yes is taken from the
       // last reading, which each pass begins with, so that a write costs one call.
       if (lastPermission !== 'granted' && (await permissionStatus()) !== 'granted') return 'denied';
-      await prepareChannel(sound);
-      await api.scheduleNotificationAsync({
-        identifier: notificationId,
-        content: {
-          title,
-          body,
-          sound: soundFile(sound),
-          data: { fireAt, sound },
-          interruptionLevel: 'timeSensitive',
-          priority: api.AndroidNotificationPriority.HIGH,
-        },
-        trigger: {
-          type: api.SchedulableTriggerInputTypes.DATE,
-          date: fireAt,
-          channelId: channelId(sound),
-        },
-      });
+      await prepareChannel(request.sound);
+      await api.scheduleNotificationAsync(toNativeRequest(api, os, request));
       return 'scheduled';
     },
     cancel: (notificationId) => api.cancelScheduledNotificationAsync(notificationId),
     cancelAll: () => api.cancelAllScheduledNotificationsAsync(),
-    listPending: async () => (await api.getAllScheduledNotificationsAsync()).map(readRequest),
+    async listPending() {
+      const listed = await api.getAllScheduledNotificationsAsync();
+      const durable = listed.filter(
+        ({ trigger }) => trigger && 'type' in trigger && trigger.type === 'calendar',
+      );
+      onCalendar = new Set(durable.map(({ identifier }) => identifier));
+      return listed.map(fromNativeRequest);
+    },
     permissionStatus,
     async requestPermission() {
       // Android 13 shows no prompt until a channel exists.
@@ -131,7 +106,7 @@ export function createPhoneScheduler(api: typeof Notifications, os: string): Ale
     async dismissDelivered(pick) {
       if (os !== 'android') return;
       const delivered = await api.getPresentedNotificationsAsync();
-      const picked = pick(delivered.map(({ request }) => readRequest(request)));
+      const picked = pick(delivered.map(({ request }) => fromNativeRequest(request)));
       if (picked.length > 1 && picked.length === delivered.length)
         return api.dismissAllNotificationsAsync();
       // One by one, so that a long list of them holds up no call that sets an alert.

@@ -1,20 +1,26 @@
 import { alertRules } from '../../core/alertPlan';
 import type { AlertRules } from '../../core/alertPlan';
-import { byFireAt, isCandleAlertId, ringKey } from '../../core/alertRequest';
-import type { AlertRequest } from '../../core/alertRequest';
+import { latestRing, ringKey } from '../../core/alertRequest';
+import type { Alert, AlertRequest } from '../../core/alertRequest';
 import type { SoundName } from '../../core/timeframes';
 import type { TimeStop } from '../../core/timeStop';
 import { t } from '../../i18n';
 import type { Services } from '../../services/Services';
+import { JUMP_MS } from '../deviceWatch';
 import type { DeviceWatch } from '../deviceWatch';
+import type { WindowRecord } from '../persisted/schemas';
 import type { Preferences } from '../preferences';
 import { createStore, deriveData } from '../store';
-import type { Readable } from '../store';
+import type { Readable, Store } from '../store';
 import type { Toasts } from '../toasts';
 import { createCandleLane } from './candleLane';
+import { createClearDelivered } from './delivered';
+import type { ClearDelivered } from './delivered';
 import { createPendingList } from './pendingList';
 import { createPermission } from './permission';
 import type { PermissionStore } from './permission';
+import { createRanOut } from './ranOut';
+import type { RanOut } from './ranOut';
 import { createRinger } from './ringer';
 import { createRingGate } from './ringGate';
 import { createAlertSync } from './sync';
@@ -30,6 +36,9 @@ export interface Alerts {
   sync: AlertSync;
   timer: AlertTimer;
   needsOpenPage: boolean;
+  canRepeat: boolean;
+  /** Null in a browser, where the alerts end with the page and not with the window. */
+  ranOut: RanOut | null;
   soundBlocked: Readable<boolean>;
   silenced: Readable<SoundName[]>;
   readSilenced(): Promise<void>;
@@ -37,13 +46,13 @@ export interface Alerts {
   connect(beforeRing: () => void): void;
   sendTest(): Promise<void>;
   preview(sound: SoundName): void;
-  /** Android drops new notifications once a few dozen have piled up. */
-  clearDelivered(keepNewest: number): Promise<void>;
+  clearDelivered: ClearDelivered;
 }
 
 interface Sources {
   preferences: Preferences;
   timeStop: Readable<TimeStop>;
+  windowRecord: Store<WindowRecord>;
   foreground: Readable<boolean>;
   watch: DeviceWatch;
   toasts: Toasts;
@@ -52,7 +61,7 @@ interface Sources {
 /** Puts the alert engine together. docs/alerts.md describes how its parts work. */
 export function createAlerts(services: Services, sources: Sources): Alerts {
   const { clock, scheduler, speaker } = services;
-  const { preferences, timeStop, foreground, watch, toasts } = sources;
+  const { preferences, timeStop, windowRecord, foreground, watch, toasts } = sources;
   const { timeframes, settings } = preferences;
   const soundBlocked = createStore(false);
   const silenced = createStore<SoundName[]>([]);
@@ -64,10 +73,9 @@ export function createAlerts(services: Services, sources: Sources): Alerts {
   );
   const lanes: Lanes = {
     timeStop: createTimeStopLane(timeStop, (alert) => rungByApp.has(ringKey(alert))),
-    // The system would ring a nearer alert late, but out of sight that is better than not at all.
-    candles: createCandleLane(rules, () => (foreground.get() ? scheduler.traits.minLeadMs : 0)),
+    candles: createCandleLane(rules, foreground, scheduler.traits),
   };
-  const isWanted = (alert: AlertRequest): boolean =>
+  const isWanted = (alert: Alert): boolean =>
     Object.values(lanes).every((lane) => !lane.owns(alert.notificationId) || lane.wants(alert));
 
   const permission = createPermission(scheduler, toasts);
@@ -88,26 +96,17 @@ export function createAlerts(services: Services, sources: Sources): Alerts {
     },
   });
 
-  function clearDelivered(keepNewest: number): Promise<void> {
-    return scheduler
-      .dismissDelivered((delivered) =>
-        delivered
-          .filter((alert) => isCandleAlertId(alert.notificationId))
-          .sort(byFireAt)
-          .reverse()
-          .slice(keepNewest),
-      )
-      .catch(toasts.errorHandler('dismiss'));
-  }
+  const clearDelivered = createClearDelivered(scheduler, toasts);
+  const dueRing = (request: AlertRequest): Alert => latestRing(request, clock.now() + JUMP_MS);
 
   function connect(beforeRing: () => void): void {
     speaker.attach({ onBlockedChange: soundBlocked.set, onError: toasts.errorHandler('sound') });
     scheduler.attach({
-      async onDue(alert) {
+      async onDue(request) {
         beforeRing();
-        return (await ringer.ring(alert, 'scheduler')) === 'system';
+        return (await ringer.ring(dueRing(request), 'scheduler')) === 'system';
       },
-      onDiscarded: (alert) => void ringer.ring(alert, 'discarded'),
+      onDiscarded: (request) => void ringer.ring(dueRing(request), 'discarded'),
       onChange() {
         void sync.run();
         void clearDelivered(1);
@@ -129,6 +128,10 @@ export function createAlerts(services: Services, sources: Sources): Alerts {
     sync,
     timer,
     needsOpenPage: scheduler.needsOpenPage,
+    canRepeat: scheduler.traits.canRepeat,
+    ranOut: scheduler.needsOpenPage
+      ? null
+      : createRanOut(clock, { record: windowRecord, rules, pending, foreground }),
     soundBlocked,
     silenced,
     readSilenced: () =>

@@ -1,18 +1,18 @@
 import { DELIVERY_GRACE_MS, ringKey, TIME_STOP_ALERT_ID } from '../../core/alertRequest';
-import type { AlertRequest } from '../../core/alertRequest';
+import type { Alert } from '../../core/alertRequest';
 import type { Clock } from '../../services/clock/Clock';
 import { JUMP_MS } from '../deviceWatch';
 
 /** Long enough to span a small step back of the clock, shorter than the shortest candle. */
 const REMEMBER_MS = 30_000;
 
-export type RingGate = (alert: AlertRequest) => boolean;
+export type RingGate = (alert: Alert) => boolean;
 
 /**
  * The last check before any sound while the app runs. It stops an alert that is no longer wanted,
  * a second ring for one instant, and the burst of stale alarms that follows a clock change.
  */
-export function createRingGate(clock: Clock, isWanted: (alert: AlertRequest) => boolean): RingGate {
+export function createRingGate(clock: Clock, isWanted: (alert: Alert) => boolean): RingGate {
   let recent: { key: string; uptime: number }[] = [];
 
   return (alert) => {

@@ -1,5 +1,5 @@
 import { ringKey } from '../../core/alertRequest';
-import type { AlertRequest } from '../../core/alertRequest';
+import type { Alert } from '../../core/alertRequest';
 import type { Services } from '../../services/Services';
 import type { SoundOutcome } from '../../services/sound/Speaker';
 import type { Toasts } from '../toasts';
@@ -16,7 +16,7 @@ export type RingOutcome = SoundOutcome | 'dropped' | 'system';
 
 /** The one exit for every ring while the app runs. */
 export interface Ringer {
-  ring(alert: AlertRequest, source: RingSource): Promise<RingOutcome>;
+  ring(alert: Alert, source: RingSource): Promise<RingOutcome>;
 }
 
 export function createRinger(

@@ -1,5 +1,6 @@
 import { DELIVERY_GRACE_MS } from '../../core/alertRequest';
-import { cancelSteps } from '../../core/alertSteps';
+import type { AlertRequest } from '../../core/alertRequest';
+import { cancelSteps, WAIT } from '../../core/alertSteps';
 import type { Step } from '../../core/alertSteps';
 import type { Timers } from '../../core/everySecond';
 import { createStore } from '../store';
@@ -12,9 +13,12 @@ import type { PermissionStore } from './permission';
 /** Tries at one call, and rounds of one pass, before it gives up. A background launch gets no more. */
 const ATTEMPTS = 3;
 const RETRY_AFTER_MS = 5000;
+const WAIT_MS = 100;
 
 /** The system's own signal comes sooner; this covers an alert that leaves the list without one. */
 const RECHECK_AFTER_MS = 1000;
+
+type Call = 'cancel' | 'write';
 
 export interface Lanes {
   timeStop: Lane;
@@ -70,29 +74,39 @@ export function createAlertSync(
     }
   }
 
-  const callName = (step: Step, call: keyof Step): string =>
-    `${call} ${step[call]?.notificationId}`;
+  const hasGivenUpOn = (call: Call, request?: AlertRequest): boolean =>
+    (failures.get(`${call} ${request?.notificationId}`) ?? 0) >= ATTEMPTS;
 
   function nextStep(): Step | undefined {
     // Between two ticks too, or a pass could confirm alerts that a moved clock has spoiled.
     checkClock();
+    let wait: Step | undefined;
     for (const step of candidates()) {
-      const tries = (call: keyof Step): number => failures.get(callName(step, call)) ?? 0;
-      if (Math.max(tries('cancel'), tries('write')) < ATTEMPTS) return step;
+      const isFailing =
+        hasGivenUpOn('write', step.write) || step.cancel.some((old) => hasGivenUpOn('cancel', old));
+      if (step === WAIT) wait = step;
+      else if (!isFailing) return step;
     }
-    return undefined;
+    return wait;
+  }
+
+  /** Resolves to whether the call worked. */
+  async function attempt(call: Call, request: AlertRequest): Promise<boolean> {
+    try {
+      if ((await pending[call](request)) === 'denied') mustRead = true;
+      return true;
+    } catch (cause) {
+      noteError(cause);
+      const name = `${call} ${request.notificationId}`;
+      failures.set(name, (failures.get(name) ?? 0) + 1);
+      return false;
+    }
   }
 
   async function take(step: Step): Promise<void> {
-    let call: keyof Step = 'cancel';
-    try {
-      if (step.cancel) await pending.cancel(step.cancel);
-      call = 'write';
-      if (step.write && (await pending.write(step.write)) === 'denied') mustRead = true;
-    } catch (cause) {
-      noteError(cause);
-      failures.set(callName(step, call), (failures.get(callName(step, call)) ?? 0) + 1);
-    }
+    if (step === WAIT) await new Promise<void>((wake) => clock.setTimer(wake, WAIT_MS));
+    for (const old of step.cancel) if (!(await attempt('cancel', old))) return;
+    if (step.write) await attempt('write', step.write);
   }
 
   async function read(): Promise<boolean> {

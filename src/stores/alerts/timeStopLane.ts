@@ -44,7 +44,7 @@ export function createTimeStopLane(
       const [existing] = state.held;
       if (timer.get().state === 'running' && timer.get().deadline > state.nowMs) {
         const write = timeStopRequest(timer.get());
-        yield* existing ? rewriteSteps(state, existing, write) : [{ write }];
+        yield* existing ? rewriteSteps(state, existing, write) : [{ cancel: [], write }];
       }
       yield* cancelSteps(unwanted(state));
     },

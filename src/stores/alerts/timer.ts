@@ -1,7 +1,7 @@
 import { alertsAfter } from '../../core/alertPlan';
 import type { AlertRules } from '../../core/alertPlan';
 import { RACE_MS } from '../../core/alertRequest';
-import type { AlertRequest } from '../../core/alertRequest';
+import type { Alert } from '../../core/alertRequest';
 import { TIME_STOP_SOUND } from '../../core/timeStop';
 import type { TimeStop } from '../../core/timeStop';
 import type { Services } from '../../services/Services';
@@ -34,7 +34,7 @@ interface Sources {
   /** False while the bell is disabled, when nothing may ring that it could not stop. */
   mayRingCandles(): boolean;
   systemHolds(lane: keyof Lanes, instant: number): Holding;
-  ring(alert: AlertRequest): void;
+  ring(alert: Alert): void;
 }
 
 export function createAlertTimer(

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { DAY_MINUTES, HOURS_STEP_MINUTES } from '../../core/alertHours';
 import { PRODUCT_IDS } from '../../core/entitlement';
 import type { Entitlement } from '../../core/entitlement';
 import { LIVE_STATES, NO_LIVE_ACTIVITY } from '../../core/liveStatus';
@@ -12,7 +13,13 @@ import {
   TIMER_COLORS,
 } from '../../core/settings';
 import type { Settings } from '../../core/settings';
-import { defaultConfig, OFFSETS_SEC, SOUNDS, TIMEFRAME_IDS } from '../../core/timeframes';
+import {
+  defaultConfig,
+  OFFSETS_SEC,
+  RING_CHOICES,
+  SOUNDS,
+  TIMEFRAME_IDS,
+} from '../../core/timeframes';
 import type { TimeframeConfig, TimeframeId } from '../../core/timeframes';
 import {
   MAX_DURATION_SEC,
@@ -21,13 +28,20 @@ import {
   TIME_STOP_STATES,
 } from '../../core/timeStop';
 import type { TimeStop } from '../../core/timeStop';
-import { ZONES } from '../../core/zones';
+import { isKnownZone, ZONES } from '../../core/zones';
 
 type Schema<T> = v.GenericSchema<unknown, T>;
 
 export interface EntitlementRecord extends Entitlement {
   /** The monthly plan has lapsed and the user has not yet dismissed the notice. */
   lapseUnseen: boolean;
+}
+
+export interface WindowRecord {
+  /** When the pending alert that says that it is the last will ring. */
+  endsAt: number | null;
+  /** When the alerts ran out, until the user has been told. */
+  ranOutAt: number | null;
 }
 
 /** A record in which each damaged field falls back to its default and the others are kept. */
@@ -44,11 +58,25 @@ const LAST_PRINTABLE_MS = Date.UTC(9999, 0);
 const EpochMs = v.pipe(v.number(), v.minValue(0), v.maxValue(LAST_PRINTABLE_MS));
 const OptionalId = v.nullable(v.string());
 
+const HalfHour = v.pipe(
+  v.number(),
+  v.minValue(0),
+  v.ltValue(DAY_MINUTES),
+  v.multipleOf(HOURS_STEP_MINUTES),
+);
+const AlertHoursSchema = v.object({
+  from: HalfHour,
+  to: HalfHour,
+  days: v.pipe(v.array(v.picklist([0, 1, 2, 3, 4, 5, 6])), v.minLength(1)),
+  timeZone: v.pipe(v.string(), v.check(isKnownZone)),
+});
+
 export const SettingsSchema = lenient<Settings>(DEFAULT_SETTINGS, {
   zone: v.picklist(ZONES),
   format: v.picklist(CLOCK_FORMATS),
   alertsOn: v.boolean(),
   shortMode: v.boolean(),
+  alertHours: v.nullable(AlertHoursSchema),
   mainTimeframe: v.picklist(TIMEFRAME_IDS),
   darkBg: v.boolean(),
   timerColor: v.picklist(TIMER_COLORS),
@@ -67,6 +95,7 @@ function readRow(id: TimeframeId, rows: unknown[]): TimeframeConfig {
     enabled: v.boolean(),
     offsetSec: v.picklist(OFFSETS_SEC),
     sound: v.picklist(SOUNDS),
+    rings: v.picklist(RING_CHOICES),
     updatedAt: v.pipe(v.string(), v.isoTimestamp()),
   });
   return v.parse(schema, row);
@@ -115,3 +144,8 @@ export const LiveActivitySchema = lenient<LiveActivity>(NO_LIVE_ACTIVITY, {
   startedAt: EpochMs,
   state: v.picklist(LIVE_STATES),
 });
+
+export const WindowSchema = lenient<WindowRecord>(
+  { endsAt: null, ranOutAt: null },
+  { endsAt: v.nullable(EpochMs), ranOutAt: v.nullable(EpochMs) },
+);

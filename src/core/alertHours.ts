@@ -1,0 +1,63 @@
+import { nextClose } from './candles';
+import { DAY_MS, zoneOffsetMs } from './zones';
+
+const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 1440;
+export const HOURS_STEP_MINUTES = 30;
+
+/** The weekday of the epoch, a Thursday, with Sunday as 0. */
+const EPOCH_WEEKDAY = 4;
+
+/** A daily span of wall-clock time, both ends included. */
+export interface AlertHours {
+  /** Minutes after midnight. */
+  from: number;
+  /** At or before `from` it is on the next day, so equal values mean 24 hours. */
+  to: number;
+  /** The weekdays on which a span starts, with Sunday as 0. Never empty. */
+  days: number[];
+  timeZone: string;
+}
+
+export function spanMinutes({ from, to }: AlertHours): number {
+  return to > from ? to - from : to - from + DAY_MINUTES;
+}
+
+/** How far the zone's wall clock has to move on from this instant to be in the hours. */
+function wallWaitMs(hours: AlertHours, ms: number): number {
+  const wallMs = ms + zoneOffsetMs(ms, hours.timeZone);
+  const yesterday = Math.floor(wallMs / DAY_MS) - 1;
+  for (let day = yesterday; day <= yesterday + 8; day++) {
+    const opensAt = day * DAY_MS + hours.from * MINUTE_MS;
+    const isOver = wallMs > opensAt + spanMinutes(hours) * MINUTE_MS;
+    if (!isOver && hours.days.includes((day + EPOCH_WEEKDAY) % 7)) {
+      return Math.max(0, opensAt - wallMs);
+    }
+  }
+  throw new RangeError('Alert hours need at least one weekday');
+}
+
+export function isInHours(hours: AlertHours, ms: number): boolean {
+  return wallWaitMs(hours, ms) === 0;
+}
+
+/** The first close after `afterMs` that is in the hours, or some close after `untilMs`. */
+export function nextCloseInHours(
+  hours: AlertHours,
+  periodSec: number,
+  afterMs: number,
+  untilMs: number,
+): number {
+  let closeAt = nextClose(afterMs, periodSec);
+  while (closeAt <= untilMs) {
+    let skipMs = wallWaitMs(hours, closeAt);
+    if (skipMs === 0) break;
+    // The wall clock jumps where the offset changes, so no skip may cross such a change.
+    const offset = zoneOffsetMs(closeAt, hours.timeZone);
+    while (skipMs > periodSec * 1000 && zoneOffsetMs(closeAt + skipMs, hours.timeZone) !== offset) {
+      skipMs = Math.floor(skipMs / 2);
+    }
+    closeAt = nextClose(closeAt + skipMs - 1, periodSec);
+  }
+  return closeAt;
+}

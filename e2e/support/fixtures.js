@@ -100,4 +100,4 @@ const test = base.test.extend({
   },
 });
 
-module.exports = { test, expect, SKINS };
+module.exports = { test, expect, listen, SKINS };

@@ -25,7 +25,13 @@ function browser(clock) {
   Notification.requestPermission = async () => {
     if (Notification.permission === 'default') Notification.permission = 'granted';
   };
-  global.Notification = Notification;
+  const sessionStorage = { getItem: () => null, removeItem() {} };
+  Object.assign(global, {
+    Notification,
+    isSecureContext: true,
+    sessionStorage,
+    addEventListener() {},
+  });
   const status = {};
   Object.defineProperty(global, 'navigator', {
     configurable: true,

@@ -9,6 +9,8 @@ interface Outlet {
   watchPermission(onChange: () => void): Promise<void>;
   /** Stands in for the system's own ring. */
   ring?(alert: AlertRequest): void;
+  /** Is given the pending list, and returns what an earlier run left pending. */
+  carryOver?(pending: () => AlertRequest[]): AlertRequest[];
 }
 
 /** A pending list in memory, rung from a clock: the body of the browser and local schedulers. */
@@ -26,7 +28,7 @@ export function createInMemoryScheduler(
     if (!hooks || (await hooks.onDue(alert))) outlet.ring?.(alert);
   }
 
-  everySecond(clock, (nowMs) => {
+  function fireDue(nowMs: number): void {
     const before = pending.size;
     pending.forEach((alert) => {
       if (alert.fireAt > nowMs) return;
@@ -34,7 +36,9 @@ export function createInMemoryScheduler(
       if (permission === 'granted') fire(alert).catch(hooks?.onError);
     });
     if (pending.size < before) hooks?.onChange();
-  });
+  }
+
+  everySecond(clock, fireDue);
 
   return {
     traits: { canRepeat: false, minLeadMs: 0, countsIntervals: false },
@@ -59,6 +63,10 @@ export function createInMemoryScheduler(
     dismissDelivered: async () => undefined,
     attach(next) {
       hooks = next;
+      for (const alert of outlet.carryOver?.(() => [...pending.values()]) ?? []) {
+        pending.set(alert.notificationId, alert);
+      }
+      fireDue(clock.now());
       outlet
         .watchPermission(() => {
           readPermission();

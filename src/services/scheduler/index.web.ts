@@ -1,18 +1,20 @@
 import { ringKey } from '../../core/alertRequest';
-import type { AlertRequest } from '../../core/alertRequest';
+import type { Alert } from '../../core/alertRequest';
 import type { Clock } from '../clock/Clock';
 import type { AlertScheduler, Permission } from './AlertScheduler';
 import { createInMemoryScheduler } from './inMemory';
+import { carryOverReload } from './reload.web';
 
-// Safari on iOS has notifications only once the site is installed. Sound alone needs no permission.
-const canNotify = (): boolean => typeof Notification !== 'undefined';
+// Safari on iOS has notifications only once the site is installed, and over plain HTTP Chromium
+// refuses them for good. Sound alone needs no permission.
+const canNotify = (): boolean => isSecureContext && typeof Notification !== 'undefined';
 
 function readPermission(): Permission {
   if (!canNotify()) return 'granted';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
-async function notify(alert: AlertRequest, silent: boolean): Promise<void> {
+async function notify(alert: Alert, silent: boolean): Promise<void> {
   if (!canNotify() || Notification.permission !== 'granted') return;
   const options = { body: alert.body, tag: ringKey(alert), icon: 'icons/icon-192.png', silent };
   try {
@@ -27,6 +29,7 @@ export function createSystemScheduler(clock: Clock): AlertScheduler {
   return {
     ...createInMemoryScheduler(clock, {
       readPermission,
+      carryOver: (pending) => carryOverReload(clock, pending),
       requestPermission: async () => canNotify() && Notification.requestPermission(),
       async watchPermission(onChange) {
         if (!canNotify()) return;

@@ -2,14 +2,18 @@ import { Asset } from 'expo-asset';
 
 import { SOUNDS } from '../../core/timeframes';
 import type { SoundName } from '../../core/timeframes';
+import type { Clock } from '../clock/Clock';
 import { SOUND_FILES } from './files';
 import type { SoundOutcome, Speaker, SpeakerHooks } from './Speaker';
 import { announceAudible, claimRing } from './tabClaim';
 
+/** A hidden tab can leave `play()` pending until it is shown, and would sound the alert then. */
+const HIDDEN_START_MS = 400;
+
 const GESTURE_KEYS = new Set(['Enter', ' ']);
 
 /** Plain audio elements, because expo-audio hides the refusal that says a tap is needed. */
-export function createSystemSpeaker(): Speaker {
+export function createSystemSpeaker(clock: Clock): Speaker {
   const players = new Map(
     SOUNDS.map((name) => [name, new Audio(Asset.fromModule(SOUND_FILES[name]).uri)]),
   );
@@ -17,7 +21,7 @@ export function createSystemSpeaker(): Speaker {
   let blocked = true;
 
   function setBlocked(next: boolean): void {
-    if (blocked && !next) announceAudible();
+    if (blocked && !next) announceAudible().catch(hooks?.onError);
     blocked = next;
     hooks?.onBlockedChange(next);
   }
@@ -31,21 +35,32 @@ export function createSystemSpeaker(): Speaker {
 
   async function play(sound: SoundName): Promise<SoundOutcome> {
     const player = players.get(sound);
+    // Pausing rejects a pending `play()` with an AbortError.
+    const stopWaiting = clock.setTimer(() => document.hidden && player?.pause(), HIDDEN_START_MS);
     try {
       if (player) player.currentTime = 0;
       await player?.play();
       setBlocked(false);
       return 'played';
     } catch (cause) {
-      if (cause instanceof DOMException && cause.name === 'NotAllowedError') setBlocked(true);
-      else hooks?.onError(cause);
+      const name = cause instanceof DOMException ? cause.name : null;
+      if (name === 'NotAllowedError') setBlocked(true);
+      else if (name !== 'AbortError') hooks?.onError(cause);
       return 'silent';
+    } finally {
+      stopWaiting();
     }
+  }
+
+  async function ring(key: string, sound: SoundName): Promise<SoundOutcome> {
+    // If the other tabs cannot be asked, two rings are better than none.
+    const claimed = await claimRing(clock, key, !blocked).catch(hooks?.onError);
+    return claimed === false ? 'elsewhere' : play(sound);
   }
 
   return {
     preview: play,
-    ring: async (key, sound) => ((await claimRing(key, !blocked)) ? play(sound) : 'elsewhere'),
+    ring,
     attach(next) {
       hooks = next;
       next.onBlockedChange(blocked);

@@ -1,25 +1,37 @@
+import { DELIVERY_GRACE_MS, TIME_STOP_ALERT_ID } from '../../core/alertRequest';
+import type { Timers } from '../../core/everySecond';
+
 const AUDIBLE_LOCK = 'candle-close.audible';
 
-/** Longer than any tab may be late with the same alert. */
-const CLAIM_MS = 5000;
+/** How long a tab that may not play sound leaves an alert to one that may. That one can be frozen. */
+const YIELD_MS = 300;
+
+/** Longer than any tab may be late with the same candle alert. */
+const CLAIM_MS = DELIVERY_GRACE_MS + 5000;
+
+const forever = (): Promise<never> => new Promise(() => {});
 
 /** Tells the other tabs, for as long as this one lives, that it may play sound. */
-export function announceAudible(): void {
-  void navigator.locks?.request(AUDIBLE_LOCK, { mode: 'shared' }, () => new Promise(() => {}));
+export async function announceAudible(): Promise<void> {
+  await navigator.locks?.request(AUDIBLE_LOCK, { mode: 'shared' }, forever);
 }
 
-/** True in exactly one open tab for a key. A tab that may not play yields to one that may. */
-export async function claimRing(key: string, audible: boolean): Promise<boolean> {
+/** True in exactly one open tab for a key. */
+export async function claimRing(clock: Timers, key: string, audible: boolean): Promise<boolean> {
   // A page served over plain HTTP has no locks, and so no way to ask the other tabs.
   if (!navigator.locks) return true;
+  const after = (ms: number): Promise<void> => new Promise((done) => clock.setTimer(done, ms));
   if (!audible) {
     const { held = [] } = await navigator.locks.query();
-    if (held.some((lock) => lock.name === AUDIBLE_LOCK)) return false;
+    if (held.some((lock) => lock.name === AUDIBLE_LOCK)) await after(YIELD_MS);
   }
-  return new Promise((answer) => {
-    void navigator.locks.request(`candle-close.ring.${key}`, { ifAvailable: true }, (lock) => {
-      answer(lock !== null);
-      return lock && new Promise((release) => setTimeout(release, CLAIM_MS));
-    });
+  return new Promise((answer, fail) => {
+    navigator.locks
+      .request(`candle-close.ring.${key}`, { ifAvailable: true }, (lock) => {
+        answer(lock !== null);
+        // A thawed tab would ring a Time Stop however late, so that claim is never given up.
+        return lock && (key.startsWith(TIME_STOP_ALERT_ID) ? forever() : after(CLAIM_MS));
+      })
+      .catch(fail);
   });
 }

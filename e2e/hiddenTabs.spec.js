@@ -1,0 +1,116 @@
+// Real hiding, freezing and throttling, on real timers.
+const { setTimeout: pause } = require('node:timers/promises');
+
+const { test, expect } = require('./support/plainBrowser');
+
+/** A tab that has been tapped, with 1m on, and a clock that is clear of the next close. */
+async function openTapped(tabs, { shortMode, ...options } = {}) {
+  const tab = await tabs.open(options);
+  await tab.closeIn(55);
+  await tab.press('onboarding-next', 'onboarding-next');
+  await tab.press('tab-timeframes', 'enable-1m', 'switch-instead');
+  if (shortMode) await tab.press('short-mode');
+  await tab.press('tab-home');
+  return tab;
+}
+
+async function expectOneSound(...all) {
+  const total = async () =>
+    (await Promise.all(all.map((tab) => tab.sounds()))).reduce((a, b) => a + b);
+  await expect.poll(total, { timeout: 20_000 }).toBe(1);
+  await pause(1500);
+  expect(await total()).toBe(1);
+}
+
+test('a tab that was frozen and is thawed hidden rings, and not again when shown', async ({
+  tabs,
+}) => {
+  const tab = await openTapped(tabs);
+  await tabs.hideAll();
+  await tab.setLifecycle('frozen');
+  await pause(2000);
+  await tab.setLifecycle('active');
+  expect(await tab.run('document.hidden')).toBe(true);
+  await tab.closeIn(4);
+  await expectOneSound(tab);
+  await tab.page.bringToFront();
+  await expectOneSound(tab);
+});
+
+test('a tab that was opened in the background rings, and not again when shown', async ({
+  tabs,
+}) => {
+  const first = await openTapped(tabs);
+  await tabs.hideAll();
+  await first.page.close();
+  const tab = await tabs.open({ behind: true });
+  expect(await tab.run('document.hidden')).toBe(true);
+  // As for a site that the browser lets play sound without a tap.
+  await tab.page.evaluate(() => {});
+  await tab.closeIn(4);
+  await expectOneSound(tab);
+  await tab.page.bringToFront();
+  await expectOneSound(tab);
+});
+
+test('with the tapped tab frozen, another tab rings, and the thawed one does not', async ({
+  tabs,
+}) => {
+  const tapped = await openTapped(tabs);
+  const other = await tabs.open();
+  await tapped.closeIn(5);
+  await tapped.setLifecycle('frozen');
+  await expectOneSound(other);
+  await tapped.setLifecycle('active');
+  await expectOneSound(tapped, other);
+});
+
+test('in short mode, with the tapped tab hidden, the one on show rings', async ({ tabs }) => {
+  const tapped = await openTapped(tabs, { shortMode: true });
+  const other = await tabs.open();
+  await other.closeIn(4);
+  await expectOneSound(other);
+  expect(await tapped.sounds()).toBe(0);
+});
+
+test('a page that stalls for 3 s across an alert rings it once', async ({ tabs }) => {
+  const tab = await openTapped(tabs);
+  await tab.closeIn(4);
+  await tab.run(
+    `setTimeout(() => { while (Date.now() % 60000 > 30000 || Date.now() % 60000 < 3000); }, 3000)`,
+  );
+  await expectOneSound(tab);
+});
+
+test('a reload 100 ms before an alert rings it once, and a second reload does not', async ({
+  tabs,
+}) => {
+  const tab = await openTapped(tabs);
+  await tab.closeIn(3);
+  const loaded = tab.page.waitForNavigation();
+  // Leaving the page is held up until just before the close, however long a reload takes to begin.
+  await tab.run(`addEventListener('pagehide', () => { while (Date.now() % 60000 < 59900 && Date.now() % 60000 > 30000); }, true);
+    setTimeout(() => location.reload(), 59500 - Date.now() % 60000)`);
+  await loaded;
+  await expectOneSound(tab);
+  await tab.page.reload();
+  await pause(2500);
+  expect(await tab.sounds()).toBe(0);
+});
+
+test('over plain HTTP alerts sound, with no advice about notifications', async ({ tabs }) => {
+  const tab = await openTapped(tabs, { lan: true });
+  expect(await tab.run('[isSecureContext, Notification.permission]')).toEqual([false, 'denied']);
+  expect(await tab.run('document.body.innerText')).not.toMatch(/notifications/i);
+  await tab.closeIn(3);
+  await expectOneSound(tab);
+});
+
+test('with the clock set back 10 min while hidden, the next close rings', async ({ tabs }) => {
+  const tab = await openTapped(tabs);
+  await tabs.hideAll();
+  expect(await tab.run('document.hidden')).toBe(true);
+  await tab.moveClock(-600_000);
+  await tab.closeIn(5);
+  await expectOneSound(tab);
+});

@@ -27,8 +27,11 @@ const CANDLE_PREFIX = 'candle-';
 export const TIME_STOP_ALERT_ID = 'time-stop';
 export const TEST_ALERT_ID = 'test-alert';
 
-/** The id is the trigger alone, so the system can never hold two requests with one trigger. */
-export function candleAlertId(fireAt: number, repeatMs?: number): string {
+/**
+ * Names the times at which a candle request rings. A new request is given this as its id, but one
+ * that replaces another keeps the other's id, so requests are always compared by trigger.
+ */
+export function triggerId({ fireAt, repeatMs }: Pick<AlertRequest, 'fireAt' | 'repeatMs'>): string {
   return repeatMs ? `${CANDLE_PREFIX}every-${repeatMs}-at-${fireAt}` : `${CANDLE_PREFIX}${fireAt}`;
 }
 
@@ -63,12 +66,12 @@ export function ringTogether(a: AlertRequest, b: AlertRequest, afterMs: number):
   return at < Infinity && ringsAt(often, at);
 }
 
-/** A repeat's latest ring up to `atMs`, as an alert of its own. A one-shot is its own ring. */
+/** The ring that a request stands for at `atMs`: a repeat's latest, or a one-shot's only one. */
 export function latestRing(request: AlertRequest, atMs: number): Alert {
-  const { repeatMs, title, sound } = request;
-  if (!repeatMs) return request;
-  const fireAt = nextRing(request, atMs - repeatMs);
-  return { notificationId: candleAlertId(fireAt), fireAt, title, sound };
+  const { notificationId, repeatMs, title, body, sound } = request;
+  if (!isCandleAlertId(notificationId)) return request;
+  const fireAt = repeatMs ? nextRing(request, atMs - repeatMs) : request.fireAt;
+  return { notificationId: triggerId({ fireAt }), fireAt, title, body, sound };
 }
 
 /** Whether the two ring at the same times with the same title and sound. The body may differ. */

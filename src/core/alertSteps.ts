@@ -1,6 +1,13 @@
 import { WINDOW_SIZE } from './alertPlan';
 import type { Route } from './alertPlan';
-import { DELIVERY_GRACE_MS, nextRing, RACE_MS, ringTogether, sameTrigger } from './alertRequest';
+import {
+  DELIVERY_GRACE_MS,
+  nextRing,
+  RACE_MS,
+  ringTogether,
+  sameTrigger,
+  triggerId,
+} from './alertRequest';
 import type { AlertRequest } from './alertRequest';
 
 /** Two alerts this close together are for the same close, at different alert points. */
@@ -35,6 +42,11 @@ export function cancelSteps(requests: readonly AlertRequest[]): Step[] {
   return requests.map((request) => ({ cancel: [request] }));
 }
 
+/** Writing under the old request's id swaps the two in one call, with no moment between them. */
+function replaceStep({ notificationId }: AlertRequest, request: AlertRequest): Step {
+  return { cancel: [], write: { ...request, notificationId } };
+}
+
 /** The write that brings a held request up to date, if it needs one and there is time for it. */
 export function rewriteSteps(
   { nowMs, isProven, rewriteMarginMs }: SystemState,
@@ -44,7 +56,7 @@ export function rewriteSteps(
   if (sameTrigger(existing, write) && existing.body === write.body && isProven(existing)) return [];
   const ringsSoon = nextRing(write, nowMs - RACE_MS) - nowMs <= rewriteMarginMs;
   if (ringsSoon && existing.fireAt === write.fireAt) return write.repeatMs ? [WAIT] : [];
-  return [{ cancel: [], write }];
+  return [replaceStep(existing, write)];
 }
 
 /** Whether the system is about to ring a planned alert from this request, or may still do so. */
@@ -64,7 +76,7 @@ export interface Comparison {
   existing(request: AlertRequest): AlertRequest | undefined;
   /** Not wanted, and their next ring is not planned. Nearest first. */
   wrong: AlertRequest[];
-  /** The ways to add a request that is not held, best first. */
+  /** The step that adds a request that is not held, if there can be one now. */
   addSteps(request: AlertRequest): Step[];
   /** The steps that remove all that is not wanted. */
   removeSteps(): Step[];
@@ -72,12 +84,14 @@ export interface Comparison {
 
 export function compareRequests(state: CandleState, wanted: readonly AlertRequest[]): Comparison {
   const { held, nowMs, routeAt } = state;
-  const heldById = new Map(held.map((request) => [request.notificationId, request]));
-  const wantedIds = new Set(wanted.map((request) => request.notificationId));
+  const byTrigger = new Map(held.map((request) => [triggerId(request), request]));
+  const existing = (request: AlertRequest): AlertRequest | undefined =>
+    byTrigger.get(triggerId(request));
+  const kept = new Set(wanted.map(existing));
   const ringOf = (request: AlertRequest): number => nextRing(request, nowMs);
   const inDelivery = (request: AlertRequest): boolean => isInDelivery(state, request);
 
-  const unwanted = held.filter((request) => !wantedIds.has(request.notificationId));
+  const unwanted = held.filter((request) => !kept.has(request));
   const wrong: AlertRequest[] = [];
   const surplus: AlertRequest[] = [];
   for (const request of unwanted.sort((a, b) => ringOf(a) - ringOf(b) || 0)) {
@@ -85,20 +99,29 @@ export function compareRequests(state: CandleState, wanted: readonly AlertReques
     if (!inDelivery(request)) (isPlanned ? surplus : wrong).push(request);
   }
 
-  function addSteps(write: AlertRequest): Step[] {
-    const cancel = overlapping(state, write);
-    if (cancel.length > 0) return [cancel.some(inDelivery) ? WAIT : { cancel, write }];
+  function addSteps(request: AlertRequest): Step[] {
+    const [first, ...others] = overlapping(state, request);
+    if (first) {
+      const mustWait = [first, ...others].some(inDelivery);
+      return [mustWait ? WAIT : { ...replaceStep(first, request), cancel: others }];
+    }
+    const isFull = held.length >= WINDOW_SIZE;
+    const spare = isFull ? [...wrong, ...[...surplus].reverse()] : [];
+    const replaced =
+      wrong.find((old) => Math.abs(ringOf(old) - ringOf(request)) <= SAME_CLOSE_MS) ??
+      // The alert that says that it is the last gives up its place last.
+      spare.find((old) => !old.body) ??
+      spare[0];
+    if (replaced) return [replaceStep(replaced, request)];
+    if (isFull) return unwanted.some(inDelivery) ? [WAIT] : [];
 
-    const swap = (old: AlertRequest): Step => ({ cancel: [old], write });
-    const sameClose = wrong.filter((old) => Math.abs(ringOf(old) - ringOf(write)) <= SAME_CLOSE_MS);
-    if (held.length < WINDOW_SIZE) return [...sameClose.map(swap), { cancel: [], write }];
-    // The alert that says that it is the last gives up its place last.
-    const spare = [...wrong, ...[...surplus].reverse()].sort((a, b) => +!!a.body - +!!b.body);
-    return [...[...sameClose, ...spare].map(swap), ...(unwanted.some(inDelivery) ? [WAIT] : [])];
+    let { notificationId } = request;
+    while (held.some((old) => old.notificationId === notificationId)) notificationId += '+';
+    return [{ cancel: [], write: { ...request, notificationId } }];
   }
 
   return {
-    existing: (request) => heldById.get(request.notificationId),
+    existing,
     wrong,
     addSteps,
     removeSteps: () => [

@@ -1,11 +1,8 @@
-import { latestRing, nextRing, ringsAt } from './alertRequest';
+import { latestRing, nextRing, ringsAt, triggerId } from './alertRequest';
 import type { Alert, AlertRequest } from './alertRequest';
 import { compareRequests, overlapping, rewriteSteps } from './alertSteps';
 import type { CandleState, Step } from './alertSteps';
 import { fillSteps, NOTE_LEAD_MS } from './windowSteps';
-
-/** A repeat takes the place of at most this many requests in one step. */
-const LONGEST_SWAP = 2;
 
 /**
  * The one-shots that stand in for the missing repeats. They reach at least to the first ring that
@@ -23,7 +20,8 @@ function standIns({ held, nowMs }: CandleState, missing: readonly AlertRequest[]
   for (let afterMs = nowMs; ;) {
     const at = Math.min(...missing.map((repeat) => nextRing(repeat, afterMs)));
     const source = missing.find((repeat) => ringsAt(repeat, at));
-    const isNeeded = afterMs - nowMs <= NOTE_LEAD_MS;
+    const hasOne = alerts.some(({ fireAt }) => source && ringsAt(source, fireAt));
+    const isNeeded = afterMs - nowMs <= NOTE_LEAD_MS && !hasOne;
     if (!source || !(isNeeded || (heldRings.includes(at) && alerts.length < most))) return alerts;
     alerts.push(latestRing(source, at));
     afterMs = at;
@@ -41,15 +39,16 @@ export function* repeatSteps(
   repeats: readonly AlertRequest[],
   lastNote: string,
 ): Generator<Step> {
-  const heldIds = new Set(state.held.map((request) => request.notificationId));
+  const heldIds = new Set(state.held.map(triggerId));
   const nearestFirst = [...repeats].sort(
     (a, b) => nextRing(a, state.nowMs) - nextRing(b, state.nowMs),
   );
-  const missing = nearestFirst.filter((repeat) => !heldIds.has(repeat.notificationId));
+  const missing = nearestFirst.filter((repeat) => !heldIds.has(triggerId(repeat)));
   const oneShots = standIns(state, missing);
   const comparison = compareRequests(state, [...repeats, ...oneShots]);
+  // Only against a single request can a repeat be swapped in with one call.
   const add = (repeat: AlertRequest): Step[] =>
-    overlapping(state, repeat).length <= LONGEST_SWAP ? comparison.addSteps(repeat) : [];
+    overlapping(state, repeat).length <= 1 ? comparison.addSteps(repeat) : [];
 
   if (missing.length === 1) yield* missing.flatMap(add);
   // A stand-in is about to go, so one that an earlier run wrote is not written again.

@@ -1,5 +1,5 @@
 import { WINDOW_SIZE } from './alertPlan';
-import { nextRing } from './alertRequest';
+import { nextRing, triggerId } from './alertRequest';
 import type { AlertRequest } from './alertRequest';
 import { cancelSteps, compareRequests, isInDelivery, rewriteSteps } from './alertSteps';
 import type { CandleState, Comparison, Step } from './alertSteps';
@@ -59,9 +59,9 @@ export function* windowSteps(
   planned: readonly AlertRequest[],
   lastNote: string,
 ): Generator<Step> {
-  const plannedIds = new Set(planned.map((request) => request.notificationId));
+  const plannedIds = new Set(planned.map(triggerId));
   const inDelivery = state.held.filter(
-    (request) => !plannedIds.has(request.notificationId) && isInDelivery(state, request),
+    (request) => !plannedIds.has(triggerId(request)) && isInDelivery(state, request),
   );
   const window = planned.slice(0, WINDOW_SIZE - inDelivery.length);
   const comparison = compareRequests(state, window);

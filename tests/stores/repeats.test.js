@@ -159,7 +159,8 @@ describe.each(CHANGES)('a change %s', (_, settings, change, kind, prepare) => {
     for (let calls = 1, isCut = true; isCut; calls++) {
       const phone = await open(utc('12:14:10'));
       let writes = 0;
-      phone.system.afterCall = (call) => call === 'schedule' && ++writes === calls && phone.kill();
+      phone.system.afterCall = (call) =>
+        ['schedule', 'cancel'].includes(call) && ++writes === calls && phone.kill();
       await change(phone);
       await phone.clock.settle();
       isCut = !phone.app;

@@ -84,8 +84,8 @@ export function createFakeNotifications(os, clock) {
 
   function arm(entry, leastMs = 0) {
     disarm(entry);
-    entry.lagMs = system.deliveryLagMs;
-    const waitMs = Math.max(leastMs, entry.fireAt - clock.now()) + entry.lagMs;
+    entry.dueUptime = clock.uptime() + Math.max(leastMs, entry.fireAt - clock.now());
+    const waitMs = entry.dueUptime - clock.uptime() + system.deliveryLagMs;
     entry.armed = clock.setTimer(() => void fire(entry), waitMs);
   }
 
@@ -93,8 +93,8 @@ export function createFakeNotifications(os, clock) {
     nextMatch(trigger, system.deviceZone(), afterMs);
 
   function rearm(entry) {
-    const lateMs = clock.now() - entry.fireAt;
-    if (lateMs >= 0 && lateMs <= entry.lagMs) return;
+    // One that has come due is already on its way.
+    if (entry.dueUptime <= clock.uptime()) return;
     if (entry.trigger.type === 'calendar') entry.fireAt = nextTime(entry);
     arm(entry);
   }
@@ -175,7 +175,7 @@ export function createFakeNotifications(os, clock) {
     const { identifier } = request;
     const fireAt = firstTime(request);
     if (fireAt === undefined) return void deliver({ ...request, fireAt: clock.now() });
-    const wasArmed = pending.get(identifier)?.armed;
+    const wasArmed = pending.get(identifier)?.armed && pending.get(identifier).fireAt === fireAt;
     remove(identifier);
     if (fireAt <= clock.now() || (os === 'ios' && pending.size >= IOS_PENDING_CAP))
       return identifier;

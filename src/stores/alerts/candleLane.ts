@@ -2,7 +2,7 @@ import { alertAt, planWindow } from '../../core/alertPlan';
 import type { AlertRules, PlannedAlert } from '../../core/alertPlan';
 import { planRepeats } from '../../core/alertRepeats';
 import type { PlannedRepeat } from '../../core/alertRepeats';
-import { candleAlertId, isCandleAlertId, ringsAt, sameTrigger } from '../../core/alertRequest';
+import { isCandleAlertId, ringsAt, sameTrigger, triggerId } from '../../core/alertRequest';
 import type { AlertRequest } from '../../core/alertRequest';
 import { compareRequests } from '../../core/alertSteps';
 import type { CandleState, SystemState } from '../../core/alertSteps';
@@ -32,7 +32,7 @@ export function candleRequest(alert: PlannedAlert | PlannedRepeat): AlertRequest
   const { fireAt, sound } = alert;
   const repeatMs = 'repeatMs' in alert ? alert.repeatMs : undefined;
   const title = titleOf(alert.timeframeId, alert.offsetSec);
-  return { notificationId: candleAlertId(fireAt, repeatMs), fireAt, repeatMs, title, sound };
+  return { notificationId: triggerId({ fireAt, repeatMs }), fireAt, repeatMs, title, sound };
 }
 
 export function createCandleLane(

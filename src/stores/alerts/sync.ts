@@ -20,6 +20,9 @@ const RECHECK_AFTER_MS = 1000;
 
 type Call = 'cancel' | 'write';
 
+const callName = (call: Call, { fireAt, repeatMs, title }: AlertRequest): string =>
+  `${call} ${fireAt} ${repeatMs} ${title}`;
+
 export interface Lanes {
   timeStop: Lane;
   candles: Lane;
@@ -75,7 +78,7 @@ export function createAlertSync(
   }
 
   const hasGivenUpOn = (call: Call, request?: AlertRequest): boolean =>
-    (failures.get(`${call} ${request?.notificationId}`) ?? 0) >= ATTEMPTS;
+    !!request && (failures.get(callName(call, request)) ?? 0) >= ATTEMPTS;
 
   function nextStep(): Step | undefined {
     // Between two ticks too, or a pass could confirm alerts that a moved clock has spoiled.
@@ -97,7 +100,7 @@ export function createAlertSync(
       return true;
     } catch (cause) {
       noteError(cause);
-      const name = `${call} ${request.notificationId}`;
+      const name = callName(call, request);
       failures.set(name, (failures.get(name) ?? 0) + 1);
       return false;
     }

@@ -16,7 +16,7 @@ import { Card } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
 import { PressableBase } from '../../ui/PressableBase';
 import type { RowProps } from '../../ui/Row';
-import { ComingAlerts } from './ComingAlerts';
+import { AlertList } from './AlertList';
 
 /** What can truthfully be said of the alerts now. */
 function useCoverage(): RowProps {
@@ -100,7 +100,7 @@ export function AlertCoverage(): ReactElement {
     <Card flush>
       <LinkRow testID="alerts-until" {...coverage} onPress={() => setListing(true)} />
       <ShortModeOffer />
-      {listing && <ComingAlerts summary={coverage} onClose={() => setListing(false)} />}
+      {listing && <AlertList summary={coverage} onClose={() => setListing(false)} />}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
-import { Wheel } from './Wheel';
+import { Wheel } from '../../components/Wheel';
 
 const WHEELS = [
   { unit: 'hours', max: MAX_DURATION_SEC / 3600 },

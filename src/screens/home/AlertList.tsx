@@ -12,7 +12,7 @@ import { Row } from '../../ui/Row';
 import type { RowProps } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 
-export function ComingAlerts({
+export function AlertList({
   summary,
   onClose,
 }: {

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { twoDigits } from '../../core/format';
-import { RADIUS, SPACE, TOUCH_MIN, TYPE, usePalette } from '../../theme';
-import { AppText } from '../../ui/AppText';
-import { keyProps } from '../../ui/keys';
-import { MonoText } from '../../ui/MonoText';
-import { PressableBase } from '../../ui/PressableBase';
+import { twoDigits } from '../core/format';
+import { RADIUS, SPACE, TOUCH_MIN, TYPE, usePalette } from '../theme';
+import { AppText } from '../ui/AppText';
+import { keyProps } from '../ui/keys';
+import { MonoText } from '../ui/MonoText';
+import { PressableBase } from '../ui/PressableBase';
 import { createWheelInput } from './wheelInput';
 
 const DRAG_STARTS_AT = 6;

@@ -39,7 +39,7 @@ test('each locked control opens Upgrade, and a purchase completes the one that w
   }
   await app.press('format-mmss', 'buy-monthly');
   await expect(app.id('format-mmss')).toBeChecked();
-  await expect(app.page.getByText('Pro, monthly, until Fri 12:00:30, 5 Feb')).toBeVisible();
+  await expect(app.page.getByText('Pro, monthly, until Fri 5 Feb, 12:00:30')).toBeVisible();
   await app.press('tab-home');
   await expect(app.id('clock')).toHaveText('00:30');
   await app.press('tab-appearance');

@@ -130,3 +130,15 @@ test.describe('with notifications refused', () => {
     await expect(app.id('permission-banner')).toBeHidden();
   });
 });
+
+test('a browser keeps to the alert hours, and is never offered short mode', async ({ open }) => {
+  const app = await open('21:59:30');
+  await app.enableAll();
+  await expect(app.id('alerts-until')).toContainText('Alerts set until');
+  await expect(app.id('short-mode-offer')).toBeHidden();
+  await app.press('alerts-until', 'list-hours', 'hours-on');
+  await app.closeSheet();
+  await app.runTo('22:02:00');
+  expect(await app.notified()).toEqual(['22:00:00 1H candle closed']);
+  await expect(app.id('alerts-until')).toContainText('Quiet until Thu 08:00');
+});

@@ -9,6 +9,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
+import Moon from 'lucide-react-native/icons/moon';
 import Paints from 'lucide-react-native/icons/palette';
 import Cog from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
@@ -31,6 +32,7 @@ const ICONS = {
   home: House,
   info: Info,
   lock: Lock,
+  moon: Moon,
   muted: Muted,
   paints: Paints,
   right: ChevronRight,

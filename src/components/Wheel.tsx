@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { twoDigits } from '../core/format';
 import { RADIUS, SPACE, TOUCH_MIN, TYPE, usePalette } from '../theme';
@@ -54,7 +54,8 @@ export function Wheel({ label, value, max, onChange, testID }: Props): ReactElem
   );
 
   return (
-    <View style={styles.wheel}>
+    // Its own root, because on Android the app's would not reach into a sheet.
+    <GestureHandlerRootView style={styles.wheel}>
       <GestureDetector gesture={pan}>
         <View collapsable={false}>
           {neighbour(-1)}
@@ -90,7 +91,7 @@ export function Wheel({ label, value, max, onChange, testID }: Props): ReactElem
       <AppText variant="note" tone="faint" style={styles.unit}>
         {label}
       </AppText>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

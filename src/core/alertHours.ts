@@ -5,6 +5,9 @@ const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 1440;
 export const HOURS_STEP_MINUTES = 30;
 
+/** How far ahead planning looks. Without a limit, hours that hold no close would be searched for ever. */
+export const HORIZON_MS = 365 * DAY_MS;
+
 /** The weekday of the epoch, a Thursday, with Sunday as 0. */
 const EPOCH_WEEKDAY = 4;
 
@@ -19,7 +22,7 @@ export interface AlertHours {
   timeZone: string;
 }
 
-export function spanMinutes({ from, to }: AlertHours): number {
+function spanMinutes({ from, to }: AlertHours): number {
   return to > from ? to - from : to - from + DAY_MINUTES;
 }
 
@@ -60,4 +63,9 @@ export function nextCloseInHours(
     closeAt = nextClose(closeAt + skipMs - 1, periodSec);
   }
   return closeAt;
+}
+
+export function hasCloseInHours(hours: AlertHours, periodSec: number, nowMs: number): boolean {
+  const untilMs = nowMs + HORIZON_MS;
+  return nextCloseInHours(hours, periodSec, nowMs, untilMs) <= untilMs;
 }

@@ -1,15 +1,11 @@
-import { isInHours, nextCloseInHours } from './alertHours';
+import { HORIZON_MS, isInHours, nextCloseInHours } from './alertHours';
 import type { AlertHours } from './alertHours';
 import { nextClose } from './candles';
 import { isShort } from './timeframes';
 import type { OffsetSec, SoundName, TimeframeConfig, TimeframeId } from './timeframes';
-import { DAY_MS } from './zones';
 
 /** iOS holds 64 requests; the rest are left for Time Stop and the test alert. */
 export const WINDOW_SIZE = 60;
-
-/** How far ahead planning looks. */
-export const HORIZON_MS = 365 * DAY_MS;
 
 export interface AlertSettings {
   alertsOn: boolean;
@@ -131,16 +127,4 @@ export function planAlerts(
   nowMs: number,
 ): PlannedAlert[] {
   return planWindow(alertRules(timeframes, settings), nowMs);
-}
-
-/** Where the window would end with short mode on, or null when that would gain nothing. */
-export function shortModeReach(
-  timeframes: readonly TimeframeConfig[],
-  settings: AlertSettings,
-  nowMs: number,
-): number | null {
-  const reach = (shortMode: boolean): number =>
-    planAlerts(timeframes, { ...settings, shortMode }, nowMs).at(-1)?.fireAt ?? 0;
-  const extended = reach(true);
-  return extended > reach(settings.shortMode) ? extended : null;
 }

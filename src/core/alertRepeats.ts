@@ -1,4 +1,5 @@
-import { alertsAfter, HORIZON_MS, WINDOW_SIZE } from './alertPlan';
+import { HORIZON_MS } from './alertHours';
+import { alertsAfter, WINDOW_SIZE } from './alertPlan';
 import type { AlertRules, PlannedAlert } from './alertPlan';
 import { DAY_MS, zoneOffsetMs } from './zones';
 

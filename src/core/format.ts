@@ -1,6 +1,6 @@
 import { secondsLeft } from './candles';
 import type { ClockFormat } from './settings';
-import { wallDate } from './zones';
+import { wallDate, zoneOffsetMs } from './zones';
 
 export function twoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
@@ -42,4 +42,12 @@ export function formatClock(ms: number, timeZone: string, format: ClockFormat = 
 /** `HH:mm`, with the seconds only where leaving them out would move the time. */
 export function formatMoment(ms: number, timeZone: string): string {
   return formatClock(ms, timeZone).replace(/:00$/, '');
+}
+
+/** `UTC+5:30`, `UTC−4` or `UTC`. */
+export function formatOffset(ms: number, timeZone: string): string {
+  const offsetSec = zoneOffsetMs(ms, timeZone) / 1000;
+  const { hours, minutes } = splitDuration(Math.abs(offsetSec));
+  if (offsetSec === 0) return 'UTC';
+  return `UTC${offsetSec > 0 ? '+' : '−'}${hours}${minutes ? `:${twoDigits(minutes)}` : ''}`;
 }

@@ -97,3 +97,10 @@ export function wallDate(ms: number, timeZone: string): Date {
 export function wallDay(ms: number, timeZone: string): number {
   return Math.floor((ms + zoneOffsetMs(ms, timeZone)) / DAY_MS);
 }
+
+/** Whether the zone's clock reads this time for the second time, having been set back at DST's end. */
+export function isRepeatedTime(ms: number, timeZone: string): boolean {
+  const offset = zoneOffsetMs(ms, timeZone);
+  const setBackMs = zoneOffsetMs(ms - DAY_MS, timeZone) - offset;
+  return setBackMs > 0 && zoneOffsetMs(ms - setBackMs, timeZone) !== offset;
+}

@@ -1,7 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { formatMoment } from '../core/format';
-import { listedZone, wallDate, wallDay } from '../core/zones';
+import { formatMoment, formatOffset } from '../core/format';
+import { isRepeatedTime, listedZone, wallDate, wallDay } from '../core/zones';
+
+/** Sunday first. */
+export function weekdayNames(t: TFunction): string[] {
+  return t('date.weekdays').split(' ');
+}
 
 function dateWords(
   t: TFunction,
@@ -10,7 +15,7 @@ function dateWords(
 ): { weekday?: string; month?: string; day: number } {
   const date = wallDate(ms, timeZone);
   return {
-    weekday: t('date.weekdays').split(' ')[date.getUTCDay()],
+    weekday: weekdayNames(t)[date.getUTCDay()],
     month: t('date.months').split(' ')[date.getUTCMonth()],
     day: date.getUTCDate(),
   };
@@ -21,16 +26,35 @@ export function dayLabel(t: TFunction, ms: number, timeZone: string): string {
   return t('date.day', dateWords(t, ms, timeZone));
 }
 
-/** `13:00` on the day `today` (a `wallDay`), `Fri 01:00` within the week, then with the date. */
-export function momentLabel(t: TFunction, ms: number, timeZone: string, today: number): string {
-  const time = formatMoment(ms, timeZone);
+/**
+ * `13:00` on the day `today` (a `wallDay`), `Fri 01:00` within the week, then with the date.
+ * `time` stands in for the time of day.
+ */
+export function momentLabel(
+  t: TFunction,
+  ms: number,
+  timeZone: string,
+  today: number,
+  time = formatMoment(ms, timeZone),
+): string {
   const daysAway = Math.abs(wallDay(ms, timeZone) - today);
   if (daysAway === 0) return time;
   return t(daysAway < 7 ? 'date.thisWeek' : 'date.later', { ...dateWords(t, ms, timeZone), time });
 }
 
-/** `Tokyo`. A device zone that is not on the list goes by the city in its IANA name. */
-export function zoneLabel(t: TFunction, timeZone: string): string {
+/** What follows a time in the hour that comes twice when DST ends. Empty for any other. */
+export function repeatMark(t: TFunction, ms: number, timeZone: string): string {
+  return isRepeatedTime(ms, timeZone) ? ` ${t('date.repeated')}` : '';
+}
+
+/** `Tokyo`, or the offset of a zone that is not on the list. */
+export function fixedZoneLabel(t: TFunction, timeZone: string, nowMs: number): string {
   const listed = listedZone(timeZone);
-  return listed ? t(`zone.${listed}`) : timeZone.replace(/^.*\//, '').replace(/_/g, ' ');
+  return listed ? t(`zone.${listed}`) : formatOffset(nowMs, timeZone);
+}
+
+/** For the zone that times are shown in. One that is not on the list can only be the device's. */
+export function zoneLabel(t: TFunction, timeZone: string, nowMs: number): string {
+  const name = fixedZoneLabel(t, timeZone, nowMs);
+  return listedZone(timeZone) ? name : t('zone.deviceAt', { offset: name });
 }

@@ -5,7 +5,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 import type { FallbackProps } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -87,21 +86,19 @@ function Content(): ReactElement | null {
 
 export function Root({ app }: { app: App }): ReactElement {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
-          <ReducedMotionContext value={useSystemReducedMotion()}>
-            <AppContext value={app}>
-              <Theme>
-                <ErrorBoundary FallbackComponent={Crashed} onError={logCrash}>
-                  <Content />
-                </ErrorBoundary>
-              </Theme>
-            </AppContext>
-          </ReducedMotionContext>
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <I18nextProvider i18n={i18n}>
+        <ReducedMotionContext value={useSystemReducedMotion()}>
+          <AppContext value={app}>
+            <Theme>
+              <ErrorBoundary FallbackComponent={Crashed} onError={logCrash}>
+                <Content />
+              </ErrorBoundary>
+            </Theme>
+          </AppContext>
+        </ReducedMotionContext>
+      </I18nextProvider>
+    </SafeAreaProvider>
   );
 }
 

@@ -21,6 +21,8 @@ export interface Preferences {
   timeframes: Readable<TimeframeConfig[]>;
   /** The IANA name of the zone that times are printed in. */
   timeZone: Readable<string>;
+  /** The IANA name of the device's zone. */
+  deviceZone: Readable<string>;
   isLocked(edit: Edit): boolean;
   apply(edit: Edit): 'applied' | 'needsPro';
   /** Turns one timeframe on and the others off, in one step. */
@@ -65,6 +67,7 @@ export function createPreferences(
     timeZone: derive([settings, deviceZone], () =>
       resolveZone(settings.get().zone, deviceZone.get()),
     ),
+    deviceZone: derive([deviceZone], () => resolveZone('device', deviceZone.get())),
     isLocked,
     apply(edit) {
       if (isLocked(edit)) return 'needsPro';

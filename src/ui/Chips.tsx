@@ -19,24 +19,20 @@ interface ChipProps {
   accessibilityHint?: string;
   /** Leave out for a chip that acts and holds no state. */
   selected?: boolean;
+  /** One of several that can be on together. */
+  multiple?: boolean;
   locked?: boolean;
   onPress(): void;
   testID?: string;
 }
 
-export function Chip({
-  label,
-
-  selected,
-  locked,
-  ...touch
-}: ChipProps): ReactElement {
+export function Chip({ label, selected, multiple, locked, ...touch }: ChipProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <PressableBase
       {...touch}
-      role={selected === undefined ? 'button' : 'radio'}
+      role={selected === undefined ? 'button' : multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       aria-label={locked ? t('common.locked', { name: label }) : label}
       style={[styles.chip, choiceColors(palette, selected)]}

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { alertRules, alertsAfter, planAlerts, shortModeReach } from '../../src/core/alertPlan';
+import { shortModeReach } from '../../src/core/alertOutlook';
+import { alertRules, alertsAfter, planAlerts } from '../../src/core/alertPlan';
 import { IDS, PERIODS, POINTS, rows, TONES, walkAlerts } from '../support/oracle';
 import { hms, utc } from '../support/time';
 
@@ -95,7 +96,10 @@ test('short mode’s alerts obey the bell and the larger timeframe', () => {
 });
 
 test('short mode has a reach to offer only when it would lengthen the window', () => {
-  const reach = (on, switches = ON) => shortModeReach(rows(on), switches, utc('12:00:30'));
+  const reach = (on, switches = ON, canRepeat = false) =>
+    shortModeReach(rows(on), switches, utc('12:00:30'), canRepeat);
+  expect(reach({ '1m': {}, '4H': {} }, ON, true)).toBe(Infinity);
+  expect(reach({ '1m': {}, '1H': {} }, ON, true)).toBeNull();
   expect(reach({ '1m': {}, '15m': {} })).toBe(utc('2027-01-07 03:00'));
   expect(reach({ '1m': {}, '15m': {} }, SHORT)).toBeNull();
   expect(reach({ '15m': {} })).toBeNull();

@@ -5,7 +5,7 @@ import { nextClose } from '../../src/core/candles';
 import { formatClock } from '../../src/core/format';
 import { resolveZone, wallDay, ZONES } from '../../src/core/zones';
 import { i18n, t } from '../../src/i18n';
-import { dayLabel, momentLabel, zoneLabel } from '../../src/i18n/dates';
+import { dayLabel, momentLabel, repeatMark, zoneLabel } from '../../src/i18n/dates';
 import { PERIODS, rows } from '../support/oracle';
 import { utc } from '../support/time';
 
@@ -87,19 +87,38 @@ test('the clock agrees with Intl in odd zones, on both sides of every quarter ho
 
 test('a far instant gets its date, and an alert point its seconds', () => {
   expect(label(utc('2027-01-12 09:00'), 'UTC', '12:00')).toBe('Tue 09:00');
-  expect(label(utc('2027-01-13 09:00'), 'UTC', '12:00')).toBe('Wed 09:00, 13 Jan');
+  expect(label(utc('2027-01-13 09:00'), 'UTC', '12:00')).toBe('Wed 13 Jan, 09:00');
   expect(label(utc('12:59:50'), 'UTC', '12:00')).toBe('12:59:50');
   expect(label(utc('12:00:30'), 'UTC', '12:00')).toBe('12:00:30');
   expect(dayLabel(t, utc('15:00'), 'Asia/Tokyo')).toBe('Thu 7 Jan');
 });
 
-test('a device zone goes by its city, and an unknown one is shown and named as UTC', () => {
-  const named = (deviceZone) => zoneLabel(t, resolveZone('device', deviceZone));
+test('a device zone goes by its offset, and an unknown one is shown and named as UTC', () => {
+  const named = (deviceZone) => zoneLabel(t, resolveZone('device', deviceZone), utc('12:00'));
   expect(['America/Argentina/Buenos_Aires', 'Asia/Seoul', 'Mars/Olympus', null].map(named)).toEqual(
-    ['Buenos Aires', 'Seoul', 'UTC', 'UTC'],
+    ['Device · UTC−3', 'Seoul', 'UTC', 'UTC'],
   );
 });
 
 test('a listed zone is named in the user’s language', () => {
   expect(zoneLabel(i18n.getFixedT('ko'), 'America/New_York')).toBe('뉴욕');
 });
+
+test('a device zone that is not on the list is named in the user’s language, with its real offset', () => {
+  const named = (zone) => zoneLabel(i18n.getFixedT('ja'), zone, utc('12:00'));
+  expect(['Asia/Calcutta', 'Etc/GMT-9'].map(named)).toEqual(['端末 · UTC+5:30', '端末 · UTC+9']);
+});
+
+test.each([
+  ['America/New_York', '2027-11-07', ['05:00', '05:59', '07:00'], ['06:00', '06:59']],
+  ['America/New_York', '2027-03-14', ['06:00', '07:00', '07:30'], []],
+  ['Australia/Lord_Howe', '2027-04-03', ['14:59', '15:30'], ['15:00', '15:29']],
+])(
+  'in %s on %s only the second pass through a repeated hour is marked',
+  (zone, day, plain, repeated) => {
+    const marked = [...plain, ...repeated].filter((time) =>
+      repeatMark(t, utc(`${day} ${time}`), zone),
+    );
+    expect(marked).toEqual(repeated);
+  },
+);

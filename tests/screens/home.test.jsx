@@ -7,11 +7,13 @@ import { byId, maybe, openScreens } from '../support/screens';
 import { HOUR, SECOND } from '../support/time';
 
 test('Home says until when alerts are set, offers short mode, and lists who outranked whom', async () => {
-  const user = await openScreens({ at: '12:00:30' });
+  const user = await openScreens({ at: '12:00:30', os: 'android' });
   await user.goPro();
   await user.press('tab-timeframes', 'enable-1m', 'tab-home');
   expect(byId('alerts-until')).toHaveTextContent('Alerts set until 13:00Next: 1m at 12:01');
-  expect(byId('short-mode-offer')).toHaveTextContent('Turn on short mode to reach Sat 00:00');
+  expect(byId('short-mode-offer')).toHaveTextContent(
+    'Turn on short mode to reach Sat 00:001m will then ring only while the app is open.',
+  );
 
   await user.press('alerts-until');
   expect(screen.getAllByTestId('coming-alert')).toHaveLength(60);
@@ -21,14 +23,18 @@ test('Home says until when alerts are set, offers short mode, and lists who outr
   await user.during(() => fireEvent.press(screen.getByLabelText('Close')));
 
   await user.press('short-mode-offer');
-  expect(byId('alerts-until')).toHaveTextContent(/until Sat 00:00.*1m only while the app is open/);
+  expect(byId('alerts-until')).toHaveTextContent(
+    /until Sat 00:00Next: 1m at 12:01.*1m only while the app is open/,
+  );
   expect(maybe('short-mode-offer')).toBeNull();
 
   await user.press('tab-timeframes', 'enable-1H', 'tab-home');
-  expect(byId('alerts-until')).toHaveTextContent('Alerts ring only while the app is open');
+  expect(byId('alerts-until')).toHaveTextContent(
+    'Alerts ring only while the app is openNext: 1m at 12:01',
+  );
 });
 
-test('Home promises nothing while alerts are being set, and says when they could not be', async () => {
+test('Home confirms nothing while alerts are being set, and says when they could not be', async () => {
   const user = await openScreens();
   const { system } = user.phone;
   await user.press('bell');

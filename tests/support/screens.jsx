@@ -26,6 +26,7 @@ export async function openScreens({ onboard = true, prepare = () => {}, ...optio
         await during(() => void fireEvent.press(screen.getByTestId(handle)));
     },
     pressText: (text) => during(() => void fireEvent.press(screen.getByText(text))),
+    closeSheet: () => during(() => void fireEvent.press(screen.getByLabelText('Close'))),
     wait: (ms) => during(() => phone.clock.advance(ms)),
     waitUntil: (at) => during(() => phone.clock.advanceTo(utc(at))),
     goPro: () => user.press('tab-settings', 'see-pro', 'buy-lifetime'),

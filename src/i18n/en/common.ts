@@ -24,7 +24,8 @@ export const common = {
     months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
     day: '{{weekday}} {{day}} {{month}}',
     thisWeek: '{{weekday}} {{time}}',
-    later: '{{weekday}} {{time}}, {{day}} {{month}}',
+    later: '{{weekday}} {{day}} {{month}}, {{time}}',
+    repeated: '(2nd)',
   },
   zone: {
     device: 'Device',
@@ -34,6 +35,7 @@ export const common = {
     singapore: 'Singapore',
     london: 'London',
     new_york: 'New York',
+    deviceAt: 'Device · {{offset}}',
   },
   sound: { tick: 'Tick', bell: 'Bell', pulse: 'Pulse', wood: 'Wood' },
   point: {

@@ -11,6 +11,7 @@ export const home = {
     emptyAction: 'Choose a timeframe',
     soundBlocked: 'Tap to allow sound',
     soundBlockedBody: 'The browser plays no sound until you touch the page.',
+    quiet: 'Quiet hours',
   },
   live: {
     name: 'Live clock',

@@ -25,6 +25,7 @@ export const common = {
     day: '{{month}}{{day}}日 ({{weekday}})',
     thisWeek: '{{weekday}} {{time}}',
     later: '{{month}}{{day}}日 ({{weekday}}) {{time}}',
+    repeated: '(2回目)',
   },
   zone: {
     device: '端末',
@@ -34,6 +35,7 @@ export const common = {
     singapore: 'シンガポール',
     london: 'ロンドン',
     new_york: 'ニューヨーク',
+    deviceAt: '端末 · {{offset}}',
   },
   sound: { tick: 'ティック', bell: 'ベル', pulse: 'パルス', wood: 'ウッド' },
   point: {

@@ -11,6 +11,7 @@ export const home = {
     emptyAction: '時間足を選ぶ',
     soundBlocked: 'タップして音を許可',
     soundBlockedBody: 'ページに触れるまで、ブラウザは音を鳴らしません。',
+    quiet: '時間帯外',
   },
   live: {
     name: 'ライブ時計',

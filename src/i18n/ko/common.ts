@@ -25,6 +25,7 @@ export const common = {
     day: '{{month}} {{day}}일 ({{weekday}})',
     thisWeek: '{{weekday}} {{time}}',
     later: '{{month}} {{day}}일 ({{weekday}}) {{time}}',
+    repeated: '(2번째)',
   },
   zone: {
     device: '기기',
@@ -34,6 +35,7 @@ export const common = {
     singapore: '싱가포르',
     london: '런던',
     new_york: '뉴욕',
+    deviceAt: '기기 · {{offset}}',
   },
   sound: { tick: '틱', bell: '벨', pulse: '펄스', wood: '우드' },
   point: {

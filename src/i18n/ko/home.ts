@@ -11,6 +11,7 @@ export const home = {
     emptyAction: '타임프레임 선택',
     soundBlocked: '눌러서 소리 허용',
     soundBlockedBody: '페이지를 누르기 전에는 브라우저가 소리를 내지 않습니다.',
+    quiet: '조용한 시간',
   },
   live: {
     name: '라이브 시계',

@@ -1,61 +1,78 @@
+import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { WINDOW_SIZE } from '../../core/alertPlan';
-import { useConfirmedAlerts } from '../../hooks/useConfirmedAlerts';
-import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import type { PlannedAlert } from '../../core/alertPlan';
+import { formatMoment } from '../../core/format';
+import { wallDay } from '../../core/zones';
+import { useApp } from '../../hooks/useApp';
+import { useBellOn } from '../../hooks/useBellOn';
+import { useTimeZone } from '../../hooks/usePreferences';
+import { useStore } from '../../hooks/useStore';
+import { useUpcomingAlerts } from '../../hooks/useUpcomingAlerts';
+import { dayLabel, repeatMark } from '../../i18n/dates';
 import { pointLabel } from '../../i18n/pointLabel';
 import { SPACE, usePalette } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/Row';
-import type { RowProps } from '../../ui/Row';
-import { Sheet } from '../../ui/Sheet';
 
-export function AlertList({
-  summary,
-  onClose,
-}: {
-  summary: RowProps;
-  onClose(): void;
-}): ReactElement {
+/** The alerts that will ring, under a heading for each day. */
+export function AlertList(): ReactElement {
   const { t } = useTranslation();
   const { hairline } = usePalette();
-  const confirmed = useConfirmedAlerts();
-  const formatTime = useTimeFormatter();
+  const timeZone = useTimeZone();
+  const bellOn = useBellOn();
+  const until = useStore(useApp().alerts.sync.report).confirmedUntil.candles;
+  const alerts = useUpcomingAlerts().filter(
+    ({ route, fireAt }) => bellOn && (route === 'app' || fireAt <= until),
+  );
+  const dayOf = (alert?: PlannedAlert): number | undefined =>
+    alert && wallDay(alert.fireAt, timeZone);
+
   return (
-    <Sheet testID="coming-alerts" title={t('coverage.listTitle')} onClose={onClose}>
-      <Row {...summary} />
-      <AppText variant="note" tone="faint">
-        {t('coverage.listBody', { size: WINDOW_SIZE })}
-      </AppText>
-      <View>
-        {confirmed.map(({ fireAt, timeframeId, offsetSec, sound, outranked }) => (
-          <View
-            key={fireAt}
-            testID="coming-alert"
-            accessible
-            style={[styles.alert, { borderColor: hairline }]}
-          >
+    <View>
+      {until < Infinity && (
+        <AppText variant="note" tone="faint">
+          {t('coverage.listBody', { size: WINDOW_SIZE })}
+        </AppText>
+      )}
+      {alerts.map(({ fireAt, timeframeId, offsetSec, sound, route, outranked }, place) => (
+        <Fragment key={fireAt}>
+          {dayOf(alerts[place]) !== dayOf(alerts[place - 1]) && (
+            <AppText
+              testID="coming-day"
+              role="heading"
+              variant="label"
+              tone="accent"
+              style={styles.day}
+            >
+              {dayLabel(t, fireAt, timeZone)}
+            </AppText>
+          )}
+          <View testID="coming-alert" accessible style={[styles.alert, { borderColor: hairline }]}>
             <Row
               title={`${timeframeId} · ${pointLabel(t, offsetSec)} · ${t(`sound.${sound}`)}`}
               lines={[
                 outranked.length > 0 &&
                   t('coverage.outranked', { timeframes: outranked.join(', ') }),
+                route === 'app' && t('coverage.onlyOpen'),
               ]}
             >
               <AppText variant="smallFigure" tone="soft" style={styles.time}>
-                {formatTime(fireAt)}
+                {formatMoment(fireAt, timeZone) + repeatMark(t, fireAt, timeZone)}
               </AppText>
             </Row>
           </View>
-        ))}
-      </View>
-    </Sheet>
+        </Fragment>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  day: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
   alert: { paddingVertical: SPACE.md, borderTopWidth: 1 },
   time: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { TickingText } from '../../components/TickingText';
 import { formatClock } from '../../core/format';
 import type { ClockFormat } from '../../core/settings';
-import { DAY_MS, wallDay } from '../../core/zones';
+import { DAY_MS } from '../../core/zones';
 import { useSetting, useTimeZone } from '../../hooks/usePreferences';
-import { useTick } from '../../hooks/useTick';
-import { dayLabel, zoneLabel } from '../../i18n/dates';
+import { useToday, useZoneLabel } from '../../hooks/useTimeFormatter';
+import { dayLabel } from '../../i18n/dates';
 import { SPACE, usePalette } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { fitFigures } from '../../ui/MonoText';
@@ -30,11 +30,12 @@ export function ClockReading({ timeZone, format, ...figures }: ReadingProps): Re
 export function BigClock({ width }: { width: number }): ReactElement {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
-  const today = useTick((now) => wallDay(now, timeZone));
+  const zone = useZoneLabel();
+  const today = useToday();
   return (
     <View role="timer" style={styles.clock}>
       <AppText variant="label" tone="faint" style={styles.caption}>
-        {zoneLabel(t, timeZone)} · {dayLabel(t, today * DAY_MS, 'UTC')}
+        {zone} · {dayLabel(t, today * DAY_MS, 'UTC')}
       </AppText>
       <ClockReading
         testID="clock"

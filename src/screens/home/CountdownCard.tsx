@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { CountdownFace } from '../../components/skins/CountdownFace';
+import { closeRings } from '../../core/alertOutlook';
+import { useStore } from '../../hooks/useStore';
 import { nextClose, secondsLeft } from '../../core/candles';
 import { splitDuration } from '../../core/format';
 import type { TimeframeConfig } from '../../core/timeframes';
@@ -38,12 +40,16 @@ function AlertPoint({ label, on }: { label: string; on: boolean }): ReactElement
 
 export function CountdownCard({ config, solo, ...size }: Props): ReactElement {
   const { t } = useTranslation();
-  const { ticker } = useApp();
+  const { alerts, ticker } = useApp();
   const { id, periodSec } = config;
   const closeAt = useTick((now) => nextClose(now, periodSec));
   const time = useTimeFormatter()(closeAt);
-  const bellOn = useBellOn();
-  const point = bellOn ? pointLabel(t, config.offsetSec) : t('home.alertOff');
+  const rules = useStore(alerts.rules);
+  const allowed = useBellOn() && config.rings !== 'never';
+  const bellOn = allowed && closeRings(rules, config, closeAt);
+  const point = bellOn
+    ? pointLabel(t, config.offsetSec)
+    : t(allowed ? 'home.quiet' : 'home.alertOff');
 
   function announce(): void {
     const left = splitDuration(secondsLeft(ticker.get(), periodSec));

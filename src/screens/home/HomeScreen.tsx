@@ -19,6 +19,7 @@ import { BigClock } from './BigClock';
 import { CountdownGrid } from './CountdownGrid';
 import { HomeHeader } from './HomeHeader';
 import { LivePreview } from './LivePreview';
+import { RanOutBanner } from './RanOutBanner';
 import { SilencedBanner } from './SilencedBanner';
 import { TimeStopCard } from './TimeStopCard';
 
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactElement {
       <KeepAwake />
       <PermissionBanner testID="permission-banner" title={t('permission.bannerTitle')} />
       <SilencedBanner />
+      {alerts.ranOut && <RanOutBanner ranOut={alerts.ranOut} />}
       {soundBlocked && (bellOn || timing) && (
         <Banner
           testID="sound-banner"

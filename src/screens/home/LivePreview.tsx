@@ -10,8 +10,7 @@ import { useTimeLeft } from '../../hooks/useCandle';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useTimeZone } from '../../hooks/usePreferences';
 import { useTick } from '../../hooks/useTick';
-import { useTimeFormatter } from '../../hooks/useTimeFormatter';
-import { zoneLabel } from '../../i18n/dates';
+import { useTimeFormatter, useZoneLabel } from '../../hooks/useTimeFormatter';
 import { SPACE, TYPE } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -34,6 +33,7 @@ export function LivePreview(): ReactElement | null {
   const { t } = useTranslation();
   const { live } = useApp();
   const timeZone = useTimeZone();
+  const zone = useZoneLabel();
   const state = useLiveState();
   if (live.onLockScreen || (state !== 'running' && state !== 'expiring')) return null;
 
@@ -42,7 +42,7 @@ export function LivePreview(): ReactElement | null {
       <View style={styles.line}>
         <View>
           <AppText variant="label" tone="accent">
-            {zoneLabel(t, timeZone)}
+            {zone}
           </AppText>
           <ClockReading timeZone={timeZone} size={TYPE.heading} />
         </View>

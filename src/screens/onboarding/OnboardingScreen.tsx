@@ -48,6 +48,7 @@ export function OnboardingScreen(): ReactElement {
           {t(`onboarding.${card}Title`)}
         </AppText>
         <AppText tone="soft">{t(`onboarding.${card}Body`)}</AppText>
+        {!first && <AppText tone="soft">{t('onboarding.alertsHours')}</AppText>}
       </View>
       <Button
         primary

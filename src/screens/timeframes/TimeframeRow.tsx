@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AlertPointPicker } from '../../components/AlertPointPicker';
+import { hasCloseInHours } from '../../core/alertHours';
 import type { Edit, TimeframePatch } from '../../core/tier';
-import { SOUNDS } from '../../core/timeframes';
+import { RING_CHOICES, SOUNDS } from '../../core/timeframes';
 import type { TimeframeConfig } from '../../core/timeframes';
 import { useApp } from '../../hooks/useApp';
-import { useIsLocked } from '../../hooks/usePreferences';
+import { useIsLocked, useSetting } from '../../hooks/usePreferences';
 import { pointLabel } from '../../i18n/pointLabel';
 import { AppIcon } from '../../icons';
 import { SPACE, usePalette } from '../../theme';
@@ -26,12 +27,23 @@ interface Props {
 
 export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { alerts, edit } = useApp();
+  const { alerts, edit, ticker } = useApp();
   const isLocked = useIsLocked();
   const { faint } = usePalette();
   const { id } = config;
   const change = (patch: TimeframePatch): Edit => ({ kind: 'timeframe', id, patch });
-  const summary = `${pointLabel(t, config.offsetSec)} · ${t(`sound.${config.sound}`)}`;
+  const alert = `${pointLabel(t, config.offsetSec)} · ${t(`sound.${config.sound}`)}`;
+  const summary = {
+    inHours: alert,
+    always: `${alert} · ${t('rings.alwaysNote')}`,
+    never: t('rings.neverNote'),
+  }[config.rings];
+  const hours = useSetting('alertHours');
+  const isShutOut =
+    config.enabled &&
+    config.rings === 'inHours' &&
+    !!hours &&
+    !hasCloseInHours(hours, config.periodSec, ticker.get());
   const name = t('timeframes.enable', { timeframe: id });
   const locked = isLocked(change({ enabled: !config.enabled }));
 
@@ -60,6 +72,11 @@ export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
           onChange={(enabled) => edit(change({ enabled }))}
         />
       </View>
+      {isShutOut && (
+        <AppText testID={`shut-out-${id}`} variant="note" tone="bad" style={styles.warning}>
+          {t('hours.noClose', { timeframe: id })}
+        </AppText>
+      )}
       {open && (
         <View style={styles.pickers}>
           <AlertPointPicker
@@ -84,6 +101,19 @@ export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
               ))}
             </ChipGrid>
           </Section>
+          <Section exclusive label={t('rings.label')}>
+            <ChipGrid columns={RING_CHOICES.length}>
+              {RING_CHOICES.map((rings) => (
+                <Chip
+                  key={rings}
+                  testID={`rings-${id}-${rings}`}
+                  label={t(`rings.${rings}`)}
+                  selected={rings === config.rings}
+                  onPress={() => edit(change({ rings }))}
+                />
+              ))}
+            </ChipGrid>
+          </Section>
         </View>
       )}
     </Card>
@@ -102,5 +132,6 @@ const styles = StyleSheet.create({
   },
   id: { minWidth: 40 },
   summary: { flexShrink: 1 },
+  warning: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   pickers: { gap: SPACE.md, padding: SPACE.lg, paddingTop: 0 },
 });

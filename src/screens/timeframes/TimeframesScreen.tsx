@@ -1,31 +1,56 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AlertHoursForm } from '../../components/alertHours/AlertHoursForm';
+import { AlertHoursRow } from '../../components/alertHours/AlertHoursRow';
+import { PermissionBanner } from '../../components/PermissionBanner';
 import type { TimeframeId } from '../../core/timeframes';
 import { useApp } from '../../hooks/useApp';
 import { useSetting } from '../../hooks/usePreferences';
 import { useStore } from '../../hooks/useStore';
+import { SPACE, usePalette } from '../../theme';
+import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { Page } from '../../ui/Page';
+import { Sheet } from '../../ui/Sheet';
 import { ToggleRow } from '../../ui/ToggleRow';
 import { TimeframeRow } from './TimeframeRow';
 
 export function TimeframesScreen(): ReactElement {
   const { t } = useTranslation();
   const { editSettings, preferences } = useApp();
+  const { hairline } = usePalette();
   const timeframes = useStore(preferences.timeframes);
   const [openId, setOpenId] = useState<TimeframeId | null>(null);
+  const [editingHours, setEditingHours] = useState(false);
   return (
     <Page title={t('tab.timeframes')} subtitle={t('timeframes.subtitle')}>
-      <Card>
-        <ToggleRow
-          testID="short-mode"
-          label={t('timeframes.shortMode')}
-          note={t('timeframes.shortModeBody')}
-          on={useSetting('shortMode')}
-          onChange={(shortMode) => editSettings({ shortMode })}
+      <PermissionBanner testID="timeframes-permission" title={t('permission.bannerTitle')} />
+      {!useSetting('alertsOn') && (
+        <Banner
+          testID="timeframes-bell"
+          icon="bellOff"
+          title={t('coverage.off')}
+          lines={[t('timeframes.bellOff')]}
+          action={{
+            label: t('timeframes.turnOn'),
+            onPress: () => editSettings({ alertsOn: true }),
+          }}
         />
+      )}
+      <Card flush>
+        <AlertHoursRow testID="alert-hours" onPress={() => setEditingHours(true)} />
+        <View style={[styles.shortMode, { borderColor: hairline }]}>
+          <ToggleRow
+            testID="short-mode"
+            label={t('timeframes.shortMode')}
+            note={t('timeframes.shortModeBody')}
+            on={useSetting('shortMode')}
+            onChange={(shortMode) => editSettings({ shortMode })}
+          />
+        </View>
       </Card>
       {timeframes.map((config) => (
         <TimeframeRow
@@ -35,6 +60,15 @@ export function TimeframesScreen(): ReactElement {
           onPress={() => setOpenId(config.id === openId ? null : config.id)}
         />
       ))}
+      {editingHours && (
+        <Sheet testID="hours-sheet" title={t('hours.title')} onClose={() => setEditingHours(false)}>
+          <AlertHoursForm />
+        </Sheet>
+      )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  shortMode: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderTopWidth: 1 },
+});

@@ -16,7 +16,7 @@ export function liveContent(
   const endsAt = startedAt + LIVE_LIFETIME_MS;
   const changeAt = nextOriginChange(nowMs, endsAt, timeZone);
   return {
-    zoneLabel: zoneLabel(t, timeZone),
+    zoneLabel: zoneLabel(t, timeZone, nowMs),
     format,
     clockOrigin: clockOrigin(nowMs, timeZone),
     change: changeAt ? { at: changeAt, clockOrigin: clockOrigin(changeAt, timeZone) } : null,

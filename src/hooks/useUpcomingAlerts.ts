@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+
+import { alertsAfter, takeAlerts, WINDOW_SIZE } from '../core/alertPlan';
+import type { PlannedAlert } from '../core/alertPlan';
+import { OFFSETS_SEC } from '../core/timeframes';
+import { useApp } from './useApp';
+import { useStore } from './useStore';
+import { useTick } from './useTick';
+
+const MINUTE_MS = 60_000;
+
+/** The nearest alerts that the settings call for, short mode's among them. */
+export function useUpcomingAlerts(count = WINDOW_SIZE): PlannedAlert[] {
+  const rules = useStore(useApp().alerts.rules);
+  const minute = useTick((now) => now - (now % MINUTE_MS));
+  // Planned once a minute, with enough to spare for those that ring within it.
+  const planned = useMemo(
+    () => takeAlerts(alertsAfter(rules, minute), count + OFFSETS_SEC.length),
+    [rules, minute, count],
+  );
+  const rung = useTick((now) => planned.filter((alert) => alert.fireAt <= now).length);
+  return planned.slice(rung, rung + count);
+}

@@ -67,5 +67,21 @@ export function keepOneTimeframe(
 ): TimeframeConfig[] {
   if (timeframes.filter((row) => row.enabled).length <= 1) return timeframes;
   const survivor = lastChanged(timeframes, main);
-  return timeframes.map((row) => ({ ...row, enabled: row.id === survivor }));
+  return timeframes.map((row) =>
+    row.enabled && row.id !== survivor ? { ...row, enabled: false, offByLapse: true } : row,
+  );
+}
+
+/** Undoes the lapse rule, for the rows that the user has not switched since. */
+export function restoreTimeframes(timeframes: TimeframeConfig[]): TimeframeConfig[] {
+  if (!timeframes.some((row) => row.offByLapse)) return timeframes;
+  return timeframes.map((row) =>
+    row.offByLapse ? { ...row, enabled: true, offByLapse: false } : row,
+  );
+}
+
+/** The part of a patch that differs from what is in force. Only that is a change by the user. */
+export function realChanges<T extends object>(patch: Partial<T>, inForce: T): Partial<T> | null {
+  const changed = Object.entries(patch).filter(([key, value]) => inForce[key as keyof T] !== value);
+  return changed.length > 0 ? (Object.fromEntries(changed) as Partial<T>) : null;
 }

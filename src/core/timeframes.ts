@@ -30,6 +30,8 @@ export interface TimeframeConfig {
   id: TimeframeId;
   periodSec: number;
   enabled: boolean;
+  /** A lapse turned it off, and Pro's return will turn it on again. */
+  offByLapse: boolean;
   offsetSec: OffsetSec;
   sound: SoundName;
   rings: RingChoice;
@@ -42,6 +44,7 @@ export function defaultConfig(id: TimeframeId): TimeframeConfig {
     id,
     periodSec: PERIOD_SEC[id],
     enabled: id === DEFAULT_TIMEFRAME,
+    offByLapse: false,
     offsetSec: 0,
     sound: DEFAULT_SOUND,
     rings: 'inHours',

@@ -4,10 +4,12 @@ import {
   keepOneTimeframe,
   needsPro,
   pickMain,
+  realChanges,
+  restoreTimeframes,
   settingsForTier,
   timeframesForTier,
 } from '../core/tier';
-import type { Edit } from '../core/tier';
+import type { Edit, TimeframePatch } from '../core/tier';
 import type { TimeframeConfig, TimeframeId } from '../core/timeframes';
 import { resolveZone } from '../core/zones';
 import type { Records } from './persisted/records';
@@ -27,7 +29,8 @@ export interface Preferences {
   apply(edit: Edit): 'applied' | 'needsPro';
   /** Turns one timeframe on and the others off, in one step. */
   switchTo(id: TimeframeId): void;
-  enforceFreeLimit(): void;
+  /** Applies the lapse rule, or undoes it. */
+  followTier(): void;
 }
 
 export function createPreferences(
@@ -38,32 +41,46 @@ export function createPreferences(
   const { entitlement, settings, timeframes } = records;
   const isPro = derive([entitlement], () => entitlement.get().tier === 'pro');
 
-  function setTimeframes(next: TimeframeConfig[]): void {
-    timeframes.set(next);
-    const mainTimeframe = pickMain(next, settings.get().mainTimeframe);
+  const timeframesInForce = derive([timeframes, isPro], () =>
+    timeframesForTier(timeframes.get(), isPro.get()),
+  );
+  const settingsInForce = derive([settings, timeframes, isPro], () => ({
+    ...settingsForTier(settings.get(), isPro.get()),
+    mainTimeframe: pickMain(timeframes.get(), settings.get().mainTimeframe),
+  }));
+
+  function editSettings(patch: Partial<Settings>): void {
+    const changes = realChanges(patch, settingsInForce.get());
+    if (changes) settings.set({ ...settings.get(), ...changes });
+  }
+
+  function editTimeframes(patchFor: (id: TimeframeId) => TimeframePatch): void {
+    const changes = timeframesInForce.get().map((row) => realChanges(patchFor(row.id), row));
+    if (changes.every((change) => !change)) return;
+    const updatedAt = new Date(clock.now()).toISOString();
+    timeframes.set(
+      timeframes.get().map((row, place) => {
+        const change = changes[place];
+        const offByLapse = row.offByLapse && !change?.enabled;
+        return change ? { ...row, ...change, offByLapse, updatedAt } : row;
+      }),
+    );
+    // The stored main timeframe moves on only when the user turned it off, and not for a lapse.
+    const mainTimeframe = pickMain(
+      restoreTimeframes(timeframes.get()),
+      settings.get().mainTimeframe,
+    );
     if (mainTimeframe !== settings.get().mainTimeframe) {
       settings.set({ ...settings.get(), mainTimeframe });
     }
-  }
-
-  function editTimeframes(
-    patchFor: (row: TimeframeConfig) => Partial<TimeframeConfig> | null,
-  ): void {
-    const updatedAt = new Date(clock.now()).toISOString();
-    setTimeframes(
-      timeframes.get().map((row) => {
-        const patch = patchFor(row);
-        return patch ? { ...row, ...patch, updatedAt } : row;
-      }),
-    );
   }
 
   const isLocked = (edit: Edit): boolean => !isPro.get() && needsPro(edit, timeframes.get());
 
   return {
     isPro,
-    settings: derive([settings, isPro], () => settingsForTier(settings.get(), isPro.get())),
-    timeframes: derive([timeframes, isPro], () => timeframesForTier(timeframes.get(), isPro.get())),
+    settings: settingsInForce,
+    timeframes: timeframesInForce,
     timeZone: derive([settings, deviceZone], () =>
       resolveZone(settings.get().zone, deviceZone.get()),
     ),
@@ -71,16 +88,18 @@ export function createPreferences(
     isLocked,
     apply(edit) {
       if (isLocked(edit)) return 'needsPro';
-      if (edit.kind === 'settings') settings.set({ ...settings.get(), ...edit.patch });
-      else editTimeframes((row) => (row.id === edit.id ? edit.patch : null));
+      if (edit.kind === 'settings') editSettings(edit.patch);
+      else editTimeframes((id) => (id === edit.id ? edit.patch : {}));
       return 'applied';
     },
-    switchTo(id) {
-      editTimeframes((row) => (row.enabled === (row.id === id) ? null : { enabled: !row.enabled }));
-    },
-    enforceFreeLimit() {
-      if (!isPro.get())
-        setTimeframes(keepOneTimeframe(timeframes.get(), settings.get().mainTimeframe));
+    switchTo: (chosen) => editTimeframes((id) => ({ enabled: id === chosen })),
+    followTier() {
+      const stored = timeframes.get();
+      timeframes.set(
+        isPro.get()
+          ? restoreTimeframes(stored)
+          : keepOneTimeframe(stored, settings.get().mainTimeframe),
+      );
     },
   };
 }

@@ -113,7 +113,11 @@ export function startApp(services: Services): App {
     live.connect();
     followInPageTitle(services, preferences, watch.language);
     ticker.subscribe(onTick);
-    watch.clockJumps.subscribe(showNow);
+    watch.clockJumps.subscribe(() => {
+      showNow();
+      // A clock that is set right again undoes the lapse that it caused.
+      if (foreground.get()) void entitlement.check();
+    });
     device.onPresenceChange(onPresenceChange);
     onPresenceChange();
     // A tab opened in the background has its alerts set too.

@@ -67,11 +67,52 @@ test('the user is told of a lapse once, and buying again brings their choices ba
   });
 
   await phone.app.upgrade.buy('lifetime');
-  expect(enabled(phone)).toEqual(['15m bell']);
-  expect(phone.app.preferences.settings.get()).toMatchObject({ skin: 'orbit', format: 'mmss' });
+  expect(enabled(phone)).toEqual(['15m bell', '1H tick', '4H wood']);
+  expect(phone.app.preferences.settings.get()).toMatchObject({
+    skin: 'orbit',
+    format: 'mmss',
+    mainTimeframe: '1H',
+  });
 });
 
-test('a background refill does not end promised alerts with a lapse', async () => {
+test('a clock set forward and back again leaves every timeframe on', async () => {
+  const phone = await subscriber();
+  phone.setClock(DAY);
+  await phone.clock.advance(2 * SECOND);
+  expect(enabled(phone)).toEqual(['15m tick']);
+  phone.setClock(-DAY);
+  await phone.clock.advance(2 * SECOND);
+  expect(enabled(phone)).toEqual(['15m bell', '1H tick', '4H wood']);
+  expect(phone.app.entitlement.record.get().lapseUnseen).toBe(false);
+});
+
+test('while lapsed, a tap on what is already selected erases nothing, and a real change stays', async () => {
+  const phone = await subscriber();
+  const { app } = phone;
+  await phone.clock.advance(HOUR);
+  app.editSettings({ skin: 'minimal', format: 'HHmmss', timerColor: '#f0f3f8' });
+  app.edit({ kind: 'timeframe', id: '4H', patch: { sound: 'tick' } });
+  app.edit({ kind: 'timeframe', id: '4H', patch: { offsetSec: 5 } });
+  expect(enabled(phone)).toEqual(['15m tick']);
+  app.preferences.switchTo('1H');
+  app.preferences.switchTo('1D');
+  await app.upgrade.buy('lifetime');
+  expect(enabled(phone)).toEqual(['4H wood', '1D tick']);
+  expect(app.preferences.settings.get()).toMatchObject({
+    skin: 'orbit',
+    format: 'mmss',
+    timerColor: '#2bd39b',
+  });
+});
+
+test('a month bought early is added to the days that are left', async () => {
+  const phone = await subscriber();
+  const { expiresAt } = phone.app.entitlement.record.get();
+  await phone.app.upgrade.buy('monthly');
+  expect(phone.app.entitlement.record.get().expiresAt).toBe(expiresAt + 30 * DAY);
+});
+
+test('a background refill does not end alerts with a lapse', async () => {
   const phone = await subscriber();
   phone.kill();
   await phone.clock.advance(2 * HOUR);

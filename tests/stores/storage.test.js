@@ -18,7 +18,8 @@ function phoneWithData(damage = () => {}) {
 /** What format 1 held, with the fields that have been added since. */
 function stored(name) {
   const { data } = formatOne[`candle-close.${name}`];
-  if (name === 'timeframes') return data.map((row) => ({ ...row, rings: 'inHours' }));
+  if (name === 'timeframes')
+    return data.map((row) => ({ ...row, rings: 'inHours', offByLapse: false }));
   return name === 'settings' ? { ...data, alertHours: null } : data;
 }
 

@@ -27,7 +27,7 @@ export function createEntitlement(
     const next = entitlementFrom([cached, ...purchases], clock.now());
     const lapseUnseen = next.tier === 'free' && (cached.tier === 'pro' || cached.lapseUnseen);
     record.set({ ...next, lapseUnseen });
-    preferences.enforceFreeLimit();
+    preferences.followTier();
   }
 
   // The store is asked first: it may know of a renewal, or of a purchase that ended after a kill.

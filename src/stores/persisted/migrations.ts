@@ -15,4 +15,6 @@ const forEachRow =
 
 export const SETTINGS_MIGRATIONS = [addFields({ alertHours: null })];
 
-export const TIMEFRAMES_MIGRATIONS = [forEachRow(addFields({ rings: 'inHours' }))];
+export const TIMEFRAMES_MIGRATIONS = [
+  forEachRow(addFields({ rings: 'inHours', offByLapse: false })),
+];

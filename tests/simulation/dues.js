@@ -67,6 +67,8 @@ export function createDues({ clock, system }, os) {
       dues.reset('clockChanged');
       dues.timeStopChanged();
       claims = kept;
+      // Nothing tells the app: it finds out at its next tick.
+      if (spell) spell.uptime = spell.timeStopFrom = clock.uptime() + 1000;
     },
 
     /** Credits the running time so far. */

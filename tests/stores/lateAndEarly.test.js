@@ -105,3 +105,17 @@ test('audio is prepared only in the seconds before the app’s own sound', async
   await phone.clock.advance(SECOND);
   expect(phone.prepared).toEqual(['tick']);
 });
+
+test.each([2, 20])(
+  'on Android a clock set back %i s during a delivery still gives one ring, on time',
+  async (seconds) => {
+    const phone = await openPhone({ os: 'android', rows: { '4H': {} } });
+    Object.assign(phone.system, { deliveryLagMs: 1000, removalLagMs: 500 });
+    await phone.choose({ '1m': {} });
+    await phone.clock.advanceTo(utc('12:01:00.400'));
+    phone.system.deliveryLagMs = 0;
+    phone.setClock(-seconds * SECOND);
+    await phone.clock.advance(40 * SECOND);
+    expect(sounds(phone)).toEqual([expect.stringMatching(/^12:01:00 /)]);
+  },
+);

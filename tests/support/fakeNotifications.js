@@ -89,8 +89,7 @@ export function createFakeNotifications(os, clock) {
     entry.armed = clock.setTimer(() => void fire(entry), waitMs);
   }
 
-  const nextTime = ({ trigger }, afterMs = clock.now()) =>
-    nextMatch(trigger, system.deviceZone(), afterMs);
+  const nextTime = ({ trigger }) => nextMatch(trigger, system.deviceZone(), clock.now());
 
   function rearm(entry) {
     // One that has come due is already on its way.
@@ -136,7 +135,7 @@ export function createFakeNotifications(os, clock) {
     const unlist = () => pending.get(entry.identifier) === entry && remove(entry.identifier);
     entry.armed = null;
     if (entry.trigger.repeats) {
-      entry.fireAt = nextTime(entry, Math.max(clock.now(), entry.fireAt));
+      entry.fireAt = nextTime(entry);
       arm(entry);
     } else if (os === 'android' && system.removalLagMs) clock.setTimer(unlist, system.removalLagMs);
     else unlist();

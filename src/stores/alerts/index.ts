@@ -103,6 +103,7 @@ export function createAlerts(services: Services, sources: Sources): Alerts {
     speaker.attach({ onBlockedChange: soundBlocked.set, onError: toasts.errorHandler('sound') });
     scheduler.attach({
       async onDue(request) {
+        pending.noteDelivery(request);
         beforeRing();
         return (await ringer.ring(dueRing(request), 'scheduler')) === 'system';
       },

@@ -17,6 +17,8 @@ export interface PendingList extends Readable<readonly AlertRequest[] | null> {
   stateOf(lane: Lane): SystemState;
   /** Whether the system holds a request of the lane that rings at this instant. */
   holds(lane: Lane, instant: number): Holding;
+  /** Android lists a request for a moment after its delivery, and a clock set back makes it look due again. */
+  noteDelivery(request: AlertRequest): void;
   /** Stops trusting the requests that count down an interval, which a clock change makes wrong. */
   noteClockChange(): void;
 }
@@ -25,6 +27,8 @@ export function createPendingList({ clock, scheduler }: Services): PendingList {
   const pending = createStore<readonly AlertRequest[] | null>(null);
   /** The ids written since launch, or since a clock change that spoils them. */
   let submitted = new Set<string>();
+  /** The ids that were delivered early, and are still listed. */
+  const spent = new Set<string>();
   let writing: AlertRequest | null = null;
 
   const heldBy = (lane: Lane): AlertRequest[] =>
@@ -41,6 +45,7 @@ export function createPendingList({ clock, scheduler }: Services): PendingList {
       const listed = await scheduler.listPending();
       const ids = new Set(listed.map((request) => request.notificationId));
       submitted = new Set([...submitted].filter((id) => ids.has(id)));
+      spent.forEach((id) => ids.has(id) || spent.delete(id));
       pending.set(listed);
     },
     async write(request) {
@@ -50,6 +55,7 @@ export function createPendingList({ clock, scheduler }: Services): PendingList {
       const result = await scheduler.schedule(request).finally(() => (writing = null));
       if (result === 'scheduled') {
         ledger.add(request.notificationId);
+        spent.delete(request.notificationId);
         pending.set([...without(request.notificationId), request]);
       }
       return result;
@@ -67,9 +73,15 @@ export function createPendingList({ clock, scheduler }: Services): PendingList {
     holds(lane, instant) {
       if (!pending.get()) return 'unknown';
       const request = heldBy(lane).find((held) => ringsAt(held, instant));
+      if (request && spent.has(request.notificationId)) return 'no';
       if (request) return isProven(request) ? 'yes' : 'unproven';
       const onItsWay = writing && lane.owns(writing.notificationId) && ringsAt(writing, instant);
       return onItsWay ? 'unproven' : 'no';
+    },
+    noteDelivery({ notificationId, fireAt }) {
+      if (fireAt <= clock.now()) return;
+      spent.add(notificationId);
+      submitted.delete(notificationId);
     },
     noteClockChange() {
       if (scheduler.traits.countsIntervals) submitted = new Set();

@@ -94,7 +94,7 @@ test('sound that the browser blocks asks for a tap, and the notification sounds 
 test('where notifications cannot be constructed, the service worker shows them', async ({
   open,
 }) => {
-  const app = await open('12:00:00');
+  const app = await open('12:10:00');
   await app.page.evaluate(() => {
     ServiceWorkerRegistration.prototype.showNotification = async (title) =>
       window.notified.push({ title });
@@ -105,7 +105,7 @@ test('where notifications cannot be constructed, the service worker shows them',
     });
   });
   await app.press('tab-settings', 'test-alert');
-  await app.runTo('12:00:05');
+  await app.runTo('12:10:05');
   await expect.poll(app.titles).toEqual(['Test alert']);
 });
 

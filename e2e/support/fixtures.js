@@ -1,3 +1,4 @@
+const { setTimeout: pause } = require('node:timers/promises');
 const base = require('@playwright/test');
 
 const { serve } = require('../../scripts/serve');
@@ -24,17 +25,36 @@ function listen() {
   };
 }
 
+/** Long enough for the press guard to let a tap through. */
+const MOMENT_MS = 400;
+
+/** Runs in the page: whether a tap here could be for something new, or on the last tap's spot. */
+function needsAMoment(element) {
+  element.scrollIntoView({ block: 'nearest' });
+  const { x, y, width, height } = element.getBoundingClientRect();
+  const [last = [], spot] = [window.lastSpot, [x + width / 2, y + height / 2]];
+  window.lastSpot = spot;
+  const guarded =
+    '[role=dialog], [role=alert], [data-testid$=-dismiss], [data-testid=time-stop-again]';
+  return !!element.closest(guarded) || Math.hypot(spot[0] - last[0], spot[1] - last[1]) < 30;
+}
+
 const hms = (ms) => new Date(ms).toISOString().slice(11, 19);
 
 /** The app in one tab, as its user sees and hears it. */
-function drive(page) {
+function drive(page, wait) {
   const app = {
     page,
     id: (handle) => page.getByTestId(handle),
     async press(...handles) {
-      for (const handle of handles) await app.id(handle).click();
+      for (const handle of handles) await app.tap(app.id(handle));
     },
-    closeSheet: () => page.getByRole('button', { name: /^(Close|閉じる)$/ }).click(),
+    /** Waits only where a user would have to, so that a paused clock moves as little as it can. */
+    async tap(locator) {
+      if (await locator.evaluate(needsAMoment)) await wait(MOMENT_MS);
+      await locator.click();
+    },
+    closeSheet: () => app.tap(page.getByRole('button', { name: /^(Close|閉じる)$/ })),
     onboard: () => app.press('onboarding-next', 'onboarding-next'),
     goPro: () => app.press('tab-settings', 'see-pro', 'buy-lifetime'),
     async enableAll() {
@@ -86,18 +106,24 @@ const test = base.test.extend({
     });
     await context.addInitScript(listen);
 
+    let isFakeClock = false;
+    const wait = (ms) => (isFakeClock ? context.clock.runFor(ms) : pause(ms));
     await provide(async (at, { url = site, onboard = true } = {}) => {
       if (at) {
+        isFakeClock = true;
         await context.clock.install({ time: utc(at) - 60_000 });
-        await context.clock.pauseAt(utc(at));
+        await context.clock.pauseAt(utc(at) - (onboard ? 2 * MOMENT_MS : 0));
       }
-      const app = drive(await context.newPage());
+      const app = drive(await context.newPage(), wait);
       await app.page.goto(url);
-      if (onboard) await app.onboard();
+      if (onboard) {
+        await app.onboard();
+        await wait(MOMENT_MS);
+      }
       return app;
     });
     expect(problems).toEqual([]);
   },
 });
 
-module.exports = { test, expect, listen, SKINS };
+module.exports = { test, expect, listen, MOMENT_MS, SKINS };

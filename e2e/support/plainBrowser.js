@@ -1,8 +1,9 @@
 // Chromium as a user has it. Playwright keeps every tab visible and unthrottled; Puppeteer need not.
+const { setTimeout: pause } = require('node:timers/promises');
 const puppeteer = require('puppeteer-core');
 
 const { launchOptions } = require('../../scripts/chromium');
-const { expect, listen, test: base } = require('./fixtures');
+const { expect, listen, MOMENT_MS, test: base } = require('./fixtures');
 
 /** A name that is not localhost, and so not secure, though it leads to the same local server. */
 const LAN_HOST = 'trading-desk.test';
@@ -39,7 +40,10 @@ async function drive(page) {
     run,
     moveClock,
     async press(...handles) {
-      for (const handle of handles) await page.locator(`[data-testid="${handle}"]`).click();
+      for (const handle of handles) {
+        await pause(MOMENT_MS);
+        await page.locator(`[data-testid="${handle}"]`).click();
+      }
     },
     setLifecycle: (state) => session.send('Page.setWebLifecycleState', { state }),
     /** Moves the clock on until a minute's close is this many seconds away, and forgets what rang. */

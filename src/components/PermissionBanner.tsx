@@ -6,13 +6,17 @@ import { Banner } from '../ui/Banner';
 
 interface Props {
   title: string;
+  /** In place of the words about candle alerts. */
+  body?: string;
   testID?: string;
 }
 
-export function PermissionBanner(props: Props): ReactElement | null {
+export function PermissionBanner({ body, ...props }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { permission, action, hint } = usePermissionHelp();
   if (permission === null || permission === 'granted') return null;
-  const body = t(permission === 'denied' ? 'permission.deniedBody' : 'permission.askBody');
-  return <Banner {...props} urgent icon="bellOff" lines={[body, hint]} action={action} />;
+  const aboutCandles = t(permission === 'denied' ? 'permission.deniedBody' : 'permission.askBody');
+  return (
+    <Banner {...props} urgent icon="bellOff" lines={[body ?? aboutCandles, hint]} action={action} />
+  );
 }

@@ -5,7 +5,13 @@ import { useApp } from '../hooks/useApp';
 import { useStore } from '../hooks/useStore';
 import { Button } from '../ui/Button';
 
-export function RestoreButton({ testID }: { testID: string }): ReactElement {
+interface Props {
+  testID: string;
+  /** For where nothing else shows that the store is being asked. */
+  spins?: boolean;
+}
+
+export function RestoreButton({ testID, spins }: Props): ReactElement {
   const { t } = useTranslation();
   const { upgrade } = useApp();
   const waiting = useStore(upgrade.waiting);
@@ -14,6 +20,7 @@ export function RestoreButton({ testID }: { testID: string }): ReactElement {
       testID={testID}
       label={t('upgrade.restore')}
       disabled={waiting}
+      busy={spins && waiting}
       onPress={upgrade.restore}
     />
   );

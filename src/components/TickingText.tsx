@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 
 import { useTickingText } from '../hooks/useTicking';
-import { MonoText } from '../ui/MonoText';
+import { monoProps } from '../ui/MonoText';
+import type { MonoLook } from '../ui/MonoText';
 
-interface Props {
+interface Props extends MonoLook {
   read(nowMs: number): string;
-  size: number;
-  color: string;
   testID?: string;
 }
 
-export function TickingText({ read, ...figures }: Props): ReactElement {
+/** On a phone this is drawn every second, so nothing stands between it and the native text. */
+export function TickingText({ read, testID, ...look }: Props): ReactElement {
   const [text, ref] = useTickingText(read);
   return (
-    <MonoText ref={ref} {...figures}>
+    <Text ref={ref} testID={testID} {...monoProps(look)}>
       {text}
-    </MonoText>
+    </Text>
   );
 }

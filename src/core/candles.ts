@@ -32,3 +32,8 @@ export function warningLevel(secondsShown: number): WarningLevel {
   if (secondsShown <= AMBER_FROM_SEC) return 'amber';
   return secondsShown <= YELLOW_FROM_SEC ? 'yellow' : 'none';
 }
+
+/** Whether the candle closed within the last two seconds. */
+export function hasJustClosed(nowMs: number, periodSec: number): boolean {
+  return periodSec - secondsLeft(nowMs, periodSec) < 2;
+}

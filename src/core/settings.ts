@@ -23,6 +23,9 @@ export interface Settings {
   shortMode: boolean;
   alertHours: AlertHours | null;
   mainTimeframe: TimeframeId;
+  /** The length of the Time Stop that was started last, and of the last custom one. */
+  lastTimeStopSec: number;
+  customTimeStopSec: number;
   darkBg: boolean;
   timerColor: TimerColor;
   accentColor: AccentColor;
@@ -38,6 +41,8 @@ export const DEFAULT_SETTINGS: Settings = {
   shortMode: false,
   alertHours: null,
   mainTimeframe: DEFAULT_TIMEFRAME,
+  lastTimeStopSec: 300,
+  customTimeStopSec: 900,
   darkBg: true,
   timerColor: TIMER_COLORS[0],
   accentColor: ACCENT_COLORS[0],

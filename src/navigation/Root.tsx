@@ -4,15 +4,10 @@ import type { ErrorInfo, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { FallbackProps } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { KeepAwake } from '../components/KeepAwake';
 import { Theme } from '../components/Theme';
-import { Toast } from '../components/Toast';
 import { AppContext, useApp } from '../hooks/useApp';
 import { useSetting } from '../hooks/usePreferences';
 import { useStore } from '../hooks/useStore';
@@ -22,11 +17,10 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import type { App } from '../stores/startApp';
 import { describeCause } from '../stores/toasts';
-import { MAX_WIDTH, SPACE } from '../theme';
 import { ReducedMotionContext, useSystemReducedMotion } from '../ui/motion';
+import { OverlayProvider } from '../ui/Overlay';
+import { AppOverlay } from './AppOverlay';
 import { Tabs } from './Tabs';
-
-const ABOVE_TAB_BAR = 96;
 
 function logCrash(error: unknown, { componentStack }: ErrorInfo): void {
   console.error(error instanceof Error ? error.stack : error, componentStack);
@@ -44,15 +38,15 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-/** A sheet covers everything else, so while Upgrade is open it shows the toast itself. */
-function Overlay(): ReactElement {
-  const sheet = useStore(useApp().upgrade.sheet);
-  const { bottom } = useSafeAreaInsets();
-  if (sheet) return <UpgradeScreen lockedEdit={sheet.lockedEdit} />;
+function OverEveryScreen(): ReactElement {
+  const { timeStop, upgrade } = useApp();
+  const sheet = useStore(upgrade.sheet);
+  const timing = useStore(timeStop.timer).state === 'running';
   return (
-    <View style={[styles.toastLayer, { bottom: bottom + ABOVE_TAB_BAR }]}>
-      <Toast />
-    </View>
+    <>
+      {timing && <KeepAwake />}
+      {sheet && <UpgradeScreen lockedEdit={sheet.lockedEdit} />}
+    </>
   );
 }
 
@@ -75,12 +69,12 @@ function Content(): ReactElement | null {
     );
   }
   return (
-    <>
+    <OverlayProvider overlay={<AppOverlay />}>
       <StatusBar style={barContent} />
       <NavigationBar style={barContent} />
       {onboarded ? <Tabs /> : <OnboardingScreen />}
-      <Overlay />
-    </>
+      <OverEveryScreen />
+    </OverlayProvider>
   );
 }
 
@@ -101,14 +95,3 @@ export function Root({ app }: { app: App }): ReactElement {
     </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  toastLayer: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_WIDTH.page,
-    paddingHorizontal: SPACE.lg,
-    pointerEvents: 'none',
-  },
-});

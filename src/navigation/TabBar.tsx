@@ -5,63 +5,71 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TabName } from '../hooks/useOpenTab';
 import { AppIcon } from '../icons';
-import { RADIUS, SPACE, TYPE, usePalette } from '../theme';
+import { BAR, RADIUS, SPACE, TYPE, usePalette } from '../theme';
 import { AppText } from '../ui/AppText';
-import { useIsWide } from '../ui/layout';
+import { useShape } from '../ui/layout';
+import type { Shape } from '../ui/layout';
 import { PressableBase } from '../ui/PressableBase';
-import { AppBanners } from './AppBanners';
 import { TAB_NAMES, TABS } from './tabList';
 
 interface TabProps {
   name: TabName;
   active: boolean;
-  wide: boolean;
+  shape: Shape;
   onPress(): void;
 }
 
-function Tab({ name, active, wide, onPress }: TabProps): ReactElement {
+function Tab({ name, active, shape, onPress }: TabProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const tone = active ? 'accent' : 'faint';
-  const underline = { borderColor: active ? palette.accent : 'transparent' };
+  const wide = shape === 'wide';
+  const capsule = [styles.capsule, shape === 'short' && styles.round];
   return (
     <PressableBase
       testID={TABS[name].testID}
       role="tab"
       aria-selected={active}
+      aria-label={t(`tab.${name}`)}
       onPress={onPress}
-      style={wide ? [styles.topTab, underline] : styles.tab}
+      style={
+        wide
+          ? [styles.topTab, { borderColor: active ? palette.accent : 'transparent' }]
+          : styles.tab
+      }
     >
-      <View style={!wide && [styles.capsule, active && { backgroundColor: palette.tint }]}>
+      <View style={!wide && [capsule, active && { backgroundColor: palette.tint }]}>
         <AppIcon name={TABS[name].icon} color={palette[tone]} />
       </View>
-      <AppText
-        variant="strong"
-        tone={tone}
-        maxFontSizeMultiplier={1.2}
-        style={!wide && [styles.label, !active && styles.light]}
-      >
-        {t(`tab.${name}`)}
-      </AppText>
+      {shape !== 'short' && (
+        <AppText
+          variant="strong"
+          tone={tone}
+          maxFontSizeMultiplier={1.2}
+          style={!wide && [styles.label, !active && styles.light]}
+        >
+          {t(`tab.${name}`)}
+        </AppText>
+      )}
     </PressableBase>
   );
 }
 
-/** The five destinations: at the bottom on a phone, in a top bar on a wide window. */
+/** The five destinations: at the bottom, at the top of a wide window, or beside a short one. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { card, hairline, page } = usePalette();
-  const wide = useIsWide();
+  const shape = useShape();
   const surface = { backgroundColor: card, borderColor: hairline };
 
   const tabs = (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" style={[styles.fill, shape !== 'short' && styles.row]}>
       {TAB_NAMES.map((name, index) => (
         <Tab
           key={name}
           name={name}
           active={index === state.index}
-          wide={wide}
+          shape={shape}
           onPress={() => navigation.navigate(name)}
         />
       ))}
@@ -73,22 +81,29 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     </AppText>
   );
 
-  return wide ? (
-    <View role="navigation">
-      <View style={[styles.topBar, surface, { paddingTop: insets.top }]}>
-        <AppText variant="mark">{t('app.name')}</AppText>
-        <View style={styles.fill}>{tabs}</View>
-        {disclaimer}
+  if (shape === 'short') {
+    const { top: paddingTop, bottom: paddingBottom, left: paddingLeft } = insets;
+    const frame = { width: BAR.rail + paddingLeft, paddingTop, paddingBottom, paddingLeft };
+    return (
+      <View role="navigation" style={[styles.rail, surface, frame]}>
+        {tabs}
       </View>
-      <AppBanners />
+    );
+  }
+  return shape === 'wide' ? (
+    <View role="navigation" style={[styles.topBar, surface, { paddingTop: insets.top }]}>
+      <AppText variant="mark">{t('app.name')}</AppText>
+      {tabs}
+      {disclaimer}
     </View>
   ) : (
-    <View role="navigation">
-      <AppBanners />
+    <View role="navigation" style={{ minHeight: BAR.bottom + insets.bottom }}>
       <View style={[styles.strip, { backgroundColor: page, borderColor: hairline }]}>
         {disclaimer}
       </View>
-      <View style={[styles.strip, surface, { paddingBottom: insets.bottom + SPACE.xs }]}>
+      <View
+        style={[styles.strip, styles.fill, surface, { paddingBottom: insets.bottom + SPACE.xs }]}
+      >
         {tabs}
       </View>
     </View>
@@ -96,14 +111,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  tabs: { flexDirection: 'row' },
+  fill: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
   strip: { borderTopWidth: 1, paddingVertical: SPACE.xs },
   disclaimer: { fontSize: TYPE.label, textAlign: 'center' },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 2 },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   capsule: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, borderRadius: RADIUS.full },
+  round: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.sm },
   label: { fontSize: TYPE.tab, textAlign: 'center' },
   light: { fontWeight: '500' },
+  rail: { borderRightWidth: 1 },
   topBar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -112,7 +129,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   topTab: {
-    minHeight: 52,
+    minHeight: BAR.top - 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

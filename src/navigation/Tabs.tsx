@@ -13,16 +13,25 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimeframesScreen } from '../screens/timeframes/TimeframesScreen';
 import { TimeStopScreen } from '../screens/timeStop/TimeStopScreen';
 import { usePalette } from '../theme';
-import { useIsWide } from '../ui/layout';
+import { useShape } from '../ui/layout';
+import { AppBanners } from './AppBanners';
 import { TabBar } from './TabBar';
 
 // Off by default on the web, where a hidden screen would stay in the layout and the tab order.
 enableScreens();
 
+const TABS_AT = { upright: 'bottom', wide: 'top', short: 'left' } as const;
+
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
 function ScreenFocus({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>;
+  const focused = useIsFocused();
+  return (
+    <ScreenFocusContext value={focused}>
+      {children}
+      {focused && <AppBanners />}
+    </ScreenFocusContext>
+  );
 }
 
 const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
@@ -32,7 +41,7 @@ const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />
 
 export function Tabs(): ReactElement {
   const { page } = usePalette();
-  const tabBarPosition = useIsWide() ? 'top' : 'bottom';
+  const tabBarPosition = TABS_AT[useShape()];
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],

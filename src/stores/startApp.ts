@@ -59,7 +59,7 @@ export function startApp(services: Services): App {
   const preferences = createPreferences(records, watch.zone, clock);
   const entitlement = createEntitlement(services, records.entitlement, preferences, toasts);
   const upgrade = createUpgrade(services, entitlement, preferences, toasts);
-  const timeStop = createTimeStop(services, records.timeStop);
+  const timeStop = createTimeStop(services, records.timeStop, preferences);
   const alerts = createAlerts(services, {
     preferences,
     timeStop: timeStop.timer,

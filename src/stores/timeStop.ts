@@ -2,6 +2,7 @@ import { addMinute, beginTimeStop, finishIfDue, moveBack, NO_TIME_STOP } from '.
 import type { TimeStop } from '../core/timeStop';
 import type { Services } from '../services/Services';
 import { JUMP_MS } from './deviceWatch';
+import type { Preferences } from './preferences';
 import type { Readable, Store } from './store';
 
 export interface TimeStopStore {
@@ -15,11 +16,18 @@ export interface TimeStopStore {
   refresh(): void;
 }
 
-export function createTimeStop({ clock, newId }: Services, timer: Store<TimeStop>): TimeStopStore {
+export function createTimeStop(
+  { clock, newId }: Services,
+  timer: Store<TimeStop>,
+  preferences: Preferences,
+): TimeStopStore {
   const endUptime = (): number => timer.get().deadline - clock.now() + clock.uptime();
   // Setting the clock does not move the uptime, so this tells when time left has grown.
   let latestEnd = Infinity;
-  timer.subscribe(() => (latestEnd = endUptime()));
+  timer.subscribe(() => {
+    // A clock set back while the app was closed shows only as more time left than the whole length.
+    latestEnd = Math.min(endUptime(), clock.uptime() + timer.get().durationSec * 1000);
+  });
 
   function current(): TimeStop {
     const stored = timer.get();
@@ -31,7 +39,10 @@ export function createTimeStop({ clock, newId }: Services, timer: Store<TimeStop
 
   return {
     timer,
-    start: (durationSec) => timer.set(beginTimeStop(newId(), durationSec, clock.now())),
+    start(durationSec) {
+      timer.set(beginTimeStop(newId(), durationSec, clock.now()));
+      preferences.apply({ kind: 'settings', patch: { lastTimeStopSec: durationSec } });
+    },
     addMinute: () => timer.set(addMinute(current())),
     cancel: () => timer.set({ ...timer.get(), state: 'cancelled', notificationId: null }),
     dismissExit: () => timer.set(NO_TIME_STOP),

@@ -6,13 +6,18 @@ import { MONO_FONT, TYPE, usePalette } from '../theme';
 
 export type Tone = 'text' | 'soft' | 'faint' | 'accent' | 'good' | 'bad';
 
-interface Props extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: keyof typeof styles;
   tone?: Tone;
 }
 
 /** All text but the large figures. Words are in the system sans, figures in the monospace. */
-export function AppText({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  style,
+  ...rest
+}: AppTextProps): ReactElement {
   const color = usePalette()[tone];
   return (
     <Text

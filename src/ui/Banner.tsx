@@ -5,6 +5,7 @@ import { SPACE, usePalette } from '../theme';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
 import { Card } from './Card';
+import { JustShown } from './pressGuard';
 import { Row } from './Row';
 import type { RowProps } from './Row';
 
@@ -21,16 +22,18 @@ export function Banner({ urgent, action, testID, ...row }: Props): ReactElement 
   const { bad } = usePalette();
   const inline = action && action.label.length <= INLINE_LABEL_MAX;
   return (
-    <Card
-      testID={testID}
-      role={urgent ? 'alert' : undefined}
-      style={[styles.banner, urgent && { borderColor: bad }]}
-    >
-      <Row {...row} iconTone={urgent ? 'bad' : 'accent'}>
-        {inline && <Button {...action} />}
-      </Row>
-      {action && !inline && <Button {...action} />}
-    </Card>
+    <JustShown>
+      <Card
+        testID={testID}
+        role={urgent ? 'alert' : undefined}
+        style={[styles.banner, urgent && { borderColor: bad }]}
+      >
+        <Row {...row} iconTone={urgent ? 'bad' : 'accent'}>
+          {inline && <Button {...action} />}
+        </Row>
+        {action && !inline && <Button {...action} />}
+      </Card>
+    </JustShown>
   );
 }
 

@@ -1,30 +1,33 @@
 import { useContext, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Animated, Platform, StyleSheet } from 'react-native';
+import { ActivityIndicator, Animated, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE, usePalette } from '../theme';
 import { AppText } from './AppText';
-import { ReducedMotionContext } from './motion';
+import { NATIVE_DRIVER, ReducedMotionContext } from './motion';
+import type { GuardOptions } from './pressGuard';
 import { PressableBase } from './PressableBase';
 
-export interface ButtonProps {
+export interface ButtonProps extends GuardOptions {
   label: string;
   onPress(): void;
   primary?: boolean;
   disabled?: boolean;
   /** Shares a row evenly with its siblings. */
   grow?: boolean;
+  /** Shows a spinner in place of the label. */
+  busy?: boolean;
   testID?: string;
 }
 
-export function Button({ label, primary, grow, ...touch }: ButtonProps): ReactElement {
+export function Button({ label, primary, grow, busy, ...touch }: ButtonProps): ReactElement {
   const palette = usePalette();
   const reducedMotion = useContext(ReducedMotionContext);
   const [scale] = useState(() => new Animated.Value(1));
 
   function springTo(toValue: number): void {
     if (reducedMotion) return;
-    Animated.spring(scale, { toValue, speed: 40, useNativeDriver: Platform.OS !== 'web' }).start();
+    Animated.spring(scale, { toValue, speed: 40, ...NATIVE_DRIVER }).start();
   }
 
   const colors = primary
@@ -33,14 +36,25 @@ export function Button({ label, primary, grow, ...touch }: ButtonProps): ReactEl
   return (
     <PressableBase
       {...touch}
+      aria-busy={busy}
       onPressIn={() => springTo(0.95)}
       onPressOut={() => springTo(1)}
       style={grow && styles.grow}
     >
       <Animated.View style={[styles.face, colors, { transform: [{ scale }] }]}>
-        <AppText variant="strong" style={[styles.label, primary && { color: palette.page }]}>
+        <AppText
+          variant="strong"
+          style={[styles.label, primary && { color: palette.page }, busy && styles.hidden]}
+        >
           {label}
         </AppText>
+        {busy && (
+          <ActivityIndicator
+            aria-label={label}
+            color={palette.accent}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </Animated.View>
     </PressableBase>
   );
@@ -56,5 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
+  hidden: { opacity: 0 },
   label: { textAlign: 'center' },
 });

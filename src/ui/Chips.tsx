@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppIcon } from '../icons';
 import { choiceColors, RADIUS, SPACE, TYPE, usePalette } from '../theme';
 import { AppText } from './AppText';
+import type { GuardOptions } from './pressGuard';
 import { PressableBase } from './PressableBase';
 
 const GAP = 6;
@@ -13,7 +14,7 @@ const GAP = 6;
 /** The window width, at normal text size, that a full row of chips needs to be tapped and read. */
 const FULL_ROW_WIDTH = 370;
 
-interface ChipProps {
+interface ChipProps extends GuardOptions {
   label: string;
   /** What a screen reader adds, where the label is an abbreviation. */
   accessibilityHint?: string;

@@ -4,31 +4,38 @@ import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 
 import { TOUCH_MIN } from '../theme';
 import { keyProps } from './keys';
+import { usePressGuard } from './pressGuard';
+import type { GuardOptions } from './pressGuard';
 
-export interface PressableBaseProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface PressableBaseProps
+  extends GuardOptions, Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The base of every control: a role, a thumb-sized target and a visible press. */
+/** The base of every control: a role, a thumb-sized target, a visible press and the press guard. */
 export function PressableBase({
   role = 'button',
   style,
   onPress,
+  meaning,
+  once,
   ...rest
 }: PressableBaseProps): ReactElement {
+  const isMeant = usePressGuard({ meaning, once });
+
   // The web gives Space to buttons alone; switches, radios and tabs are expected to take it too.
   function onKey(key: string): boolean {
     const pressed = key === ' ' && role !== 'button' && !rest.disabled;
-    if (pressed) onPress();
+    if (pressed && isMeant()) onPress();
     return pressed;
   }
 
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => isMeant(event) && onPress()}
       style={({ pressed }) => [
         styles.target,
         style,

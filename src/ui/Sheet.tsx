@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIcon } from '../icons';
-import { MAX_WIDTH, RADIUS, SCRIM, SPACE, usePalette } from '../theme';
+import { BAR, PAGE_WIDTH, RADIUS, SCRIM, SPACE, usePalette } from '../theme';
 import { AppText } from './AppText';
+import { useShape } from './layout';
+import { OverlayOutlet } from './Overlay';
+import { JustShown } from './pressGuard';
 import { PressableBase } from './PressableBase';
 
 interface Props {
@@ -20,6 +23,8 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactElement
   const { t } = useTranslation();
   const { card, outline, soft } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  // Where there is room, the overlay shows above the sheet and not over its close button.
+  const headroom = useShape() === 'short' ? SPACE.sm : 2 * BAR.header;
   return (
     <Modal
       transparent
@@ -29,28 +34,31 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactElement
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: top + SPACE.xxl }]}>
-        <View
-          testID={testID}
-          style={[styles.sheet, { backgroundColor: card, borderColor: outline }]}
-        >
-          <View style={styles.head}>
-            <AppText variant="mark" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <PressableBase aria-label={t('common.close')} onPress={onClose} style={styles.close}>
-              <AppIcon name="close" color={soft} />
-            </PressableBase>
-          </View>
-          <ScrollView
-            tabIndex={0}
-            contentContainerStyle={[styles.body, { paddingBottom: bottom + SPACE.lg }]}
+      <JustShown key={testID}>
+        <View style={[styles.scrim, { paddingTop: top + headroom }]}>
+          <View
+            testID={testID}
+            style={[styles.sheet, { backgroundColor: card, borderColor: outline }]}
           >
-            {children}
-          </ScrollView>
+            <View style={styles.head}>
+              <AppText variant="mark" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <PressableBase aria-label={t('common.close')} onPress={onClose} style={styles.close}>
+                <AppIcon name="close" color={soft} />
+              </PressableBase>
+            </View>
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={[styles.body, { paddingBottom: bottom + SPACE.lg }]}
+            >
+              {children}
+            </ScrollView>
+          </View>
+          <PressableBase aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </View>
+      </JustShown>
+      <OverlayOutlet />
     </Modal>
   );
 }
@@ -62,7 +70,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
     flexShrink: 1,
     width: '100%',
-    maxWidth: MAX_WIDTH.page,
+    maxWidth: PAGE_WIDTH,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderTopLeftRadius: RADIUS.xl,

@@ -1,14 +1,34 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE, WIDE_FROM } from '../theme';
+import { BAR, PAGE_WIDTH, SHORT_BELOW, SPACE, WIDE_FROM } from '../theme';
 
-export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_FROM;
+/** `upright` has the tabs at the bottom, `wide` at the top and `short` at the side. */
+export type Shape = 'upright' | 'wide' | 'short';
+
+export interface Size {
+  width: number;
+  height: number;
 }
 
-/** The width inside a page's margins, known before the first layout. */
-export function useContentWidth(maxWidth: number): number {
-  const { left, right } = useSafeAreaInsets();
-  return Math.min(useWindowDimensions().width - left - right, maxWidth) - 2 * SPACE.lg;
+export function useShape(): Shape {
+  const { width, height } = useWindowDimensions();
+  if (height < SHORT_BELOW) return 'short';
+  return width >= WIDE_FROM ? 'wide' : 'upright';
+}
+
+/** What the tabs and the system's bars leave to a screen, known before the first layout. */
+export function useScreenSize(): Size {
+  const { width, height } = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const shape = useShape();
+  return {
+    width: width - left - right - (shape === 'short' ? BAR.rail : 0),
+    height: height - top - bottom - { upright: BAR.bottom, wide: BAR.top, short: 0 }[shape],
+  };
+}
+
+/** The width inside a page's margins. */
+export function useContentWidth(): number {
+  return Math.min(useScreenSize().width, PAGE_WIDTH) - 2 * SPACE.lg;
 }

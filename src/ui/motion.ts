@@ -1,5 +1,7 @@
 import { createContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+export const NATIVE_DRIVER = { useNativeDriver: Platform.OS !== 'web' };
 
 export const ReducedMotionContext = createContext(false);
 

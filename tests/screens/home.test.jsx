@@ -20,7 +20,7 @@ test('Home says until when alerts are set, offers short mode, and lists who outr
   expect(screen.getAllByTestId('coming-alert').at(-1)).toHaveTextContent(
     '1H · At close · TickRings in place of 1m13:00',
   );
-  await user.during(() => fireEvent.press(screen.getByLabelText('Close')));
+  await user.closeSheet();
 
   await user.press('short-mode-offer');
   expect(byId('alerts-until')).toHaveTextContent(
@@ -65,7 +65,9 @@ test('with permission refused the countdown runs, the bell is disabled and a but
   expect(phone.settingsOpened).toBe(1);
 
   await user.press('tab-time-stop', 'preset-60');
-  expect(byId('time-stop-permission')).toHaveTextContent(/cannot notify/);
+  expect(byId('time-stop-permission')).toHaveTextContent(
+    /cannot notify youWithout notifications it sounds only/,
+  );
   expect(byId('time-stop-left')).toHaveTextContent('01:00');
 
   await user.during(phone.leave);
@@ -96,11 +98,15 @@ test('with no timeframe on, Home says how to add one', async () => {
   expect(screen.getByText('For 5m, your main timeframe.')).toBeOnTheScreen();
 });
 
-test('the display stays awake on Home alone', async () => {
+test('the display stays awake on Home, and anywhere while a Time Stop runs', async () => {
   const user = await openScreens();
   const locks = () => screen.UNSAFE_root.findAll((node) => node.type.name === 'WakeLock').length;
   expect([locks(), useKeepAwake.mock.calls.length > 0]).toEqual([1, true]);
   await user.press('tab-settings');
+  expect(locks()).toBe(0);
+  await user.press('tab-time-stop', 'preset-30', 'tab-settings');
+  expect(locks()).toBe(1);
+  await user.wait(30 * SECOND);
   expect(locks()).toBe(0);
   await user.press('tab-home');
   await user.during(user.phone.leave);
@@ -165,4 +171,39 @@ test('Android’s navigation buttons follow the app’s theme', async () => {
   expect(buttons()).toBe('light');
   await user.press('tab-appearance', 'dark-background');
   expect(buttons()).toBe('dark');
+});
+
+test('a free user switches timeframe in two taps, without meeting Upgrade or a padlock on it', async () => {
+  const user = await openScreens();
+  await user.press('switch-timeframe', 'switch-to-1m');
+  expect([maybe('countdown-1H'), maybe('upgrade-screen')]).toEqual([null, null]);
+  expect(byId('countdown-1m')).toHaveTextContent('00:30');
+  await user.press('tab-timeframes');
+  expect(screen.queryByLabelText(/needs Pro/)).toBeNull();
+  expect(byId('free-limit')).toHaveTextContent(/^Any one timeframe is free/);
+});
+
+test('Home starts the last Time Stop length, and that and the custom one outlast a relaunch', async () => {
+  const user = await openScreens();
+  await user.press('tab-time-stop');
+  await user.during(() =>
+    fireEvent(byId('wheel-hours'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    }),
+  );
+  await user.press('time-stop-start', 'time-stop-cancel', 'tab-home');
+  expect(byId('time-stop-again')).toHaveTextContent('Start 1 h 15 min');
+  await user.press('tab-time-stop', 'preset-120', 'time-stop-add', 'time-stop-cancel');
+  user.kill();
+  await user.launch();
+  await user.press('time-stop-again');
+  expect(byId('time-stop-card')).toHaveTextContent(/Exit at 12:02:30/);
+  await user.press('tab-time-stop');
+  expect(byId('wheel-hours')).toHaveAccessibilityValue({ now: 1 });
+});
+
+test('a close in the hour that New York repeats is marked', async () => {
+  await openScreens({ zone: 'America/New_York', at: '2027-11-07 05:30' });
+  expect(byId('close-1H')).toHaveTextContent('01:00');
+  expect(screen.getByText('(2nd)')).toBeOnTheScreen();
 });

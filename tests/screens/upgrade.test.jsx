@@ -28,7 +28,8 @@ test('a cancelled or failed purchase leaves Upgrade open, and only the failure i
   expect(maybe('toast')).toBeNull();
   user.phone.billing.simulate({ outcome: 'failure' });
   await user.press('buy-monthly');
-  expect(byId('upgrade-screen')).toHaveTextContent(/Your plan is unchanged/);
+  expect(byId('upgrade-screen')).toBeOnTheScreen();
+  expect(byId('toast')).toHaveTextContent(/Your plan is unchanged/);
 });
 
 test('the lapse is announced once, on whichever screen is open', async () => {
@@ -42,4 +43,21 @@ test('the lapse is announced once, on whichever screen is open', async () => {
   user.kill();
   await user.launch();
   expect(maybe('lapse-banner')).toBeNull();
+});
+
+test('a monthly subscriber sees that plan marked, and cannot buy it again', async () => {
+  const user = await openScreens();
+  await user.press('tab-settings', 'see-pro', 'buy-monthly', 'see-pro');
+  expect(byId('buy-monthly')).toHaveTextContent('Monthly · your current plan');
+  expect(byId('buy-monthly')).toBeDisabled();
+  expect(byId('buy-lifetime')).toBeEnabled();
+});
+
+test('Restore in Settings shows a spinner while the store is asked', async () => {
+  const user = await openScreens();
+  user.phone.billing.simulate({ delayMs: SECOND });
+  await user.press('tab-settings', 'restore');
+  expect(byId('restore')).toBeBusy();
+  await user.wait(SECOND);
+  expect(byId('restore')).not.toBeBusy();
 });

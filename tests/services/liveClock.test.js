@@ -66,6 +66,8 @@ test('it follows the zone and the format, and is set right on each foreground', 
 test('a tap stops a running clock, and in its last hour starts a fresh one in its place', async () => {
   const { factory, phone, live } = await open();
   await Promise.all([live.press(), live.press()]);
+  expect(factory.running).toHaveLength(1);
+  await live.press();
   expect([factory.running.length, live.activity.get().state]).toEqual([0, 'off']);
   await live.press();
   await phone.leave();

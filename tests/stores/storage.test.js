@@ -20,7 +20,9 @@ function stored(name) {
   const { data } = formatOne[`candle-close.${name}`];
   if (name === 'timeframes')
     return data.map((row) => ({ ...row, rings: 'inHours', offByLapse: false }));
-  return name === 'settings' ? { ...data, alertHours: null } : data;
+  return name === 'settings'
+    ? { ...data, alertHours: null, lastTimeStopSec: 300, customTimeStopSec: 900 }
+    : data;
 }
 
 test('a first launch has the device zone and 1H at the close with the tick sound', async () => {

@@ -82,6 +82,14 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(sounds(phone)).toEqual(['09:05:00 Time Stop: exit']);
   });
 
+  test('a clock set back while the app is closed leaves no more than the whole length', async () => {
+    const phone = await started(300);
+    phone.kill();
+    phone.setClock(-3 * HOUR);
+    await phone.launch();
+    expect(phone.app.timeStop.timer.get().deadline).toBe(utc('09:05'));
+  });
+
   test('a clock set back just before +1 min is followed too', async () => {
     const phone = await started(300);
     phone.setClock(-HOUR);

@@ -7,7 +7,13 @@ import { utc } from './time';
 /** The real screens on a fake phone, driven as a user drives them. */
 export async function openScreens({ onboard = true, prepare = () => {}, ...options } = {}) {
   const phone = createPhone(options);
+  // A user takes a moment between taps, which the press guard counts on.
+  const pause = () => act(() => jest.advanceTimersByTime(400));
   const during = (step) => act(async () => void (await step(), await phone.clock.settle()));
+  async function tap(find) {
+    pause();
+    await during(() => void fireEvent.press(find()));
+  }
 
   const user = {
     phone,
@@ -22,11 +28,10 @@ export async function openScreens({ onboard = true, prepare = () => {}, ...optio
       phone.kill();
     },
     async press(...handles) {
-      for (const handle of handles)
-        await during(() => void fireEvent.press(screen.getByTestId(handle)));
+      for (const handle of handles) await tap(() => screen.getByTestId(handle));
     },
-    pressText: (text) => during(() => void fireEvent.press(screen.getByText(text))),
-    closeSheet: () => during(() => void fireEvent.press(screen.getByLabelText('Close'))),
+    pressText: (text) => tap(() => screen.getByText(text)),
+    closeSheet: () => tap(() => screen.getByLabelText('Close')),
     wait: (ms) => during(() => phone.clock.advance(ms)),
     waitUntil: (at) => during(() => phone.clock.advanceTo(utc(at))),
     goPro: () => user.press('tab-settings', 'see-pro', 'buy-lifetime'),

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useProgress } from '../../hooks/useCandle';
-import { usePalette } from '../../theme';
+import { SPACE, usePalette } from '../../theme';
+import type { Size } from '../../ui/layout';
+import { fitFigures } from '../../ui/MonoText';
 import { Digits, Stage } from './parts';
-import type { SkinProps } from './parts';
+import type { SkinDesign, SkinProps } from './Skin';
 
 /** A fixed pattern that looks like a chart: where each body starts and ends, from the top. */
 const BODIES = [
@@ -23,9 +25,11 @@ const BODIES = [
   [0.15, 0.5],
 ] as const;
 
+const chartHeight = (box: Size): number => Math.round(Math.min(box.height * 0.22, 96));
+
 /** One more candle is lit for each twelfth of the period. */
-function Candles({ periodSec, progressColor, maxSize }: SkinProps): ReactElement {
-  const height = maxSize * 0.6;
+function Candles({ periodSec, progressColor, box }: SkinProps): ReactElement {
+  const height = chartHeight(box);
   const { outline } = usePalette();
   const progress = useProgress(periodSec, BODIES.length);
   return (
@@ -33,7 +37,7 @@ function Candles({ periodSec, progressColor, maxSize }: SkinProps): ReactElement
       {BODIES.map(([from, to], place) => {
         const color = place / BODIES.length <= progress ? progressColor : outline;
         const wick = { top: (from - 0.15) * height, height: (to - from + 0.3) * height };
-        const body = { top: from * height, height: (to - from) * height };
+        const body = { top: from * height, height: (to - from) * height, maxWidth: height / 2 };
         return (
           <View key={place} style={styles.candle}>
             <View style={[styles.wick, wick, { backgroundColor: color }]} />
@@ -45,7 +49,7 @@ function Candles({ periodSec, progressColor, maxSize }: SkinProps): ReactElement
   );
 }
 
-export function CandleStack(props: SkinProps): ReactElement {
+function CandleStack(props: SkinProps): ReactElement {
   return (
     <Stage progress={<Candles {...props} />}>
       <Digits {...props} />
@@ -53,9 +57,15 @@ export function CandleStack(props: SkinProps): ReactElement {
   );
 }
 
+export const candleStack: SkinDesign = {
+  View: CandleStack,
+  fit: (characters, box) =>
+    Math.min(fitFigures(characters, box.width), box.height - chartHeight(box) - SPACE.xs),
+};
+
 const styles = StyleSheet.create({
   candles: { flexDirection: 'row' },
   candle: { flex: 1, alignItems: 'center' },
   wick: { position: 'absolute', width: 1 },
-  body: { position: 'absolute', width: '55%', maxWidth: 14, borderRadius: 1 },
+  body: { position: 'absolute', width: '55%', borderRadius: 1 },
 });

@@ -1,66 +1,88 @@
-import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTimeLeft } from '../../hooks/useCandle';
-import { FLAP_COLORS, usePalette } from '../../theme';
-import { MonoText } from '../../ui/MonoText';
-import { ProgressBar, sizeFor, Stage } from './parts';
-import type { SkinProps } from './parts';
+import { timeLeft } from '../../core/format';
+import { useCharacters } from '../../hooks/useCandle';
+import { FLAP_COLORS, MONO_ADVANCE, usePalette } from '../../theme';
+import { fitFigures, MonoText } from '../../ui/MonoText';
+import { TickingText } from '../TickingText';
+import { aboveBar, ProgressBar, Stage } from './parts';
+import type { SkinDesign, SkinProps } from './Skin';
 
-/** The share of the width that is left for figures once each has its flap. */
-const FIGURE_SHARE = 0.78;
+/** In ems. */
+const FLAP = { width: 0.74, height: 1.14, gap: 0.04, colon: 0.3 };
 const HINGE_OVER_FROM = 40;
 
-interface FlapProps {
-  character: string;
-  color: string;
-  size: number;
-}
+/** Counted from the right, every third character is a colon. */
+const isColon = (fromEnd: number): boolean => fromEnd % 3 === 0;
 
-const Flap = memo(function Flap({ character, color, size }: FlapProps): ReactElement {
+function Flap({ periodSec, color, size, fromEnd }: SkinProps & { fromEnd: number }): ReactElement {
   const { page } = usePalette();
-  const figure = (
-    <MonoText size={size} color={color}>
-      {character}
-    </MonoText>
-  );
-  if (character === ':') return <View style={{ marginHorizontal: -size * 0.1 }}>{figure}</View>;
-
+  if (isColon(fromEnd)) {
+    return (
+      <View style={{ marginHorizontal: (size * (FLAP.colon - MONO_ADVANCE)) / 2 }}>
+        <MonoText size={size} color={color}>
+          :
+        </MonoText>
+      </View>
+    );
+  }
   // Across small figures the hinge would make a 0 look like an 8, so there it stays behind them.
   const hinge = size < HINGE_OVER_FROM ? { height: 1 } : { height: 2, zIndex: 1 };
-  const shape = { padding: size * 0.1, margin: size * 0.025, borderRadius: size * 0.14 };
+  const shape = { width: size * FLAP.width, height: size * FLAP.height, borderRadius: size * 0.12 };
   return (
-    <View style={[styles.flap, shape, { backgroundColor: FLAP_COLORS.lower }]}>
-      <View style={[styles.upperLeaf, { backgroundColor: FLAP_COLORS.upper }]} />
+    <View style={[styles.flap, shape]}>
+      <View style={styles.upperLeaf} />
       <View style={[styles.hinge, hinge, { backgroundColor: page }]} />
-      {figure}
-    </View>
-  );
-});
-
-function Flaps({ periodSec, color, width, maxSize, testID }: SkinProps): ReactElement {
-  const size = sizeFor(periodSec, width * FIGURE_SHARE, maxSize * 0.9);
-  return (
-    <View testID={testID} style={styles.flaps}>
-      {[...useTimeLeft(periodSec)].map((character, place) => (
-        <Flap key={place} character={character} color={color} size={size} />
-      ))}
+      <TickingText
+        size={size}
+        color={color}
+        read={(now) => timeLeft(now, periodSec).at(-fromEnd) ?? '0'}
+      />
     </View>
   );
 }
 
-export function Flip(props: SkinProps): ReactElement {
+function Flip(props: SkinProps): ReactElement {
+  const characters = useCharacters(props.periodSec);
   return (
     <Stage progress={<ProgressBar {...props} />}>
-      <Flaps {...props} />
+      <View testID={props.testID} style={[styles.flaps, { gap: props.size * FLAP.gap }]}>
+        {Array.from({ length: characters }, (_, place) => (
+          <Flap key={characters - place} {...props} fromEnd={characters - place} />
+        ))}
+      </View>
     </Stage>
   );
 }
 
+export const flip: SkinDesign = {
+  View: Flip,
+  fit(characters, box) {
+    const colons = Math.floor(characters / 3);
+    const ems = (characters - colons) * FLAP.width + colons * FLAP.colon + characters * FLAP.gap;
+    return Math.min(
+      fitFigures(ems / MONO_ADVANCE, box.width),
+      Math.floor(aboveBar(box) / FLAP.height),
+    );
+  },
+};
+
 const styles = StyleSheet.create({
   flaps: { flexDirection: 'row', alignItems: 'center' },
-  flap: { overflow: 'hidden' },
-  upperLeaf: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
+  flap: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: FLAP_COLORS.lower,
+  },
+  upperLeaf: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: '50%',
+    backgroundColor: FLAP_COLORS.upper,
+  },
   hinge: { position: 'absolute', top: '50%', left: 0, right: 0 },
 });

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '../../theme';
-import { centred, Digits, ProgressBar, Stage } from './parts';
-import type { SkinProps } from './parts';
+import { fitFigures } from '../../ui/MonoText';
+import { aboveBar, centred, Digits, ProgressBar, Stage } from './parts';
+import type { SkinDesign, SkinProps } from './Skin';
 
 const CORNER_TO_CORNER = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
-export function Glass(props: SkinProps): ReactElement {
-  const { progressColor, width } = props;
+function Glass(props: SkinProps): ReactElement {
+  const { progressColor } = props;
   return (
     <Stage progress={<ProgressBar {...props} />}>
       <LinearGradient
@@ -18,11 +19,17 @@ export function Glass(props: SkinProps): ReactElement {
         style={[centred, styles.pane]}
       >
         <LinearGradient colors={['#ffffff1f', '#ffffff05']} style={styles.sheen} />
-        <Digits {...props} width={width - SPACE.lg} />
+        <Digits {...props} />
       </LinearGradient>
     </Stage>
   );
 }
+
+export const glass: SkinDesign = {
+  View: Glass,
+  fit: (characters, box) =>
+    Math.min(fitFigures(characters, box.width * 0.96 - SPACE.xs), aboveBar(box) - 2),
+};
 
 const styles = StyleSheet.create({
   pane: {

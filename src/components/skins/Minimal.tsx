@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { Digits, ProgressBar, Stage } from './parts';
-import type { SkinProps } from './parts';
+import { fitFigures } from '../../ui/MonoText';
+import { aboveBar, Digits, ProgressBar, Stage } from './parts';
+import type { SkinDesign, SkinProps } from './Skin';
 
-export function Minimal(props: SkinProps): ReactElement {
+function Minimal(props: SkinProps): ReactElement {
   return (
     <Stage progress={<ProgressBar {...props} />}>
       <Digits {...props} />
     </Stage>
   );
 }
+
+export const minimal: SkinDesign = {
+  View: Minimal,
+  fit: (characters, box) => Math.min(fitFigures(characters, box.width), aboveBar(box)),
+};

@@ -2,32 +2,56 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useProgress } from '../../hooks/useCandle';
-import { SPACE } from '../../theme';
+import { MONO_ADVANCE } from '../../theme';
+import type { Size } from '../../ui/layout';
+import { fitFigures } from '../../ui/MonoText';
 import { Ring } from '../../ui/Ring';
 import { centred, Digits } from './parts';
-import type { SkinProps } from './parts';
+import type { SkinDesign, SkinProps } from './Skin';
 
-function Satellite({ periodSec, progressColor, size }: SkinProps & { size: number }): ReactElement {
+/** In ems, for an orbit beside the figures. */
+const BESIDE = { ring: 0.85, gap: 0.12 };
+
+/** The share of its orbit's width that figures inside it may take. */
+const INSIDE_SHARE = 0.84;
+
+/** The figures sit inside the orbit in a box that is about square, and beside it in a flat one. */
+const holdsFigures = ({ width, height }: Size): boolean => height >= width * 0.85;
+
+function Satellite({ periodSec, progressColor, ring }: SkinProps & { ring: number }): ReactElement {
   const fraction = useProgress(periodSec);
   return (
-    <Ring size={size} stroke={2} dot={3 + size / 50} fraction={fraction} color={progressColor} />
+    <Ring
+      size={ring}
+      stroke={2 + ring / 150}
+      dot={2.5 + ring / 40}
+      fraction={fraction}
+      color={progressColor}
+    />
   );
 }
 
-/** The figures sit inside the orbit where there is room, and beside it where there is not. */
-export function Orbit(props: SkinProps): ReactElement {
-  const { width, maxSize, solo } = props;
-  const ring = solo ? Math.min(width, maxSize * 1.75) : maxSize * 1.35;
+function Orbit(props: SkinProps): ReactElement {
+  const { box, size } = props;
+  const inside = holdsFigures(box);
+  const ring = inside ? Math.min(box.width, box.height) : size * BESIDE.ring;
   return (
-    <View style={[centred, !solo && styles.beside]}>
-      <Satellite {...props} size={ring} />
-      <View style={solo && [StyleSheet.absoluteFill, centred]}>
-        <Digits {...props} width={solo ? ring * 0.76 : width - ring - SPACE.sm} />
+    <View style={[centred, !inside && { flexDirection: 'row', gap: size * BESIDE.gap }]}>
+      <Satellite {...props} ring={ring} />
+      <View style={inside && [StyleSheet.absoluteFill, centred]}>
+        <Digits {...props} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  beside: { flexDirection: 'row', gap: SPACE.sm },
-});
+export const orbit: SkinDesign = {
+  View: Orbit,
+  fit(characters, box) {
+    if (holdsFigures(box)) {
+      return fitFigures(characters, Math.min(box.width, box.height) * INSIDE_SHARE);
+    }
+    const withRing = characters + (BESIDE.ring + BESIDE.gap) / MONO_ADVANCE;
+    return Math.min(fitFigures(withRing, box.width), box.height);
+  },
+};

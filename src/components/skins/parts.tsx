@@ -2,36 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { stepsElapsed } from '../../core/candles';
-import { formatRemaining, timeLeft } from '../../core/format';
+import { timeLeft } from '../../core/format';
 import { PROGRESS_STEPS } from '../../hooks/useCandle';
 import { useTickingWidth } from '../../hooks/useTicking';
 import { RADIUS, SPACE, usePalette } from '../../theme';
-import { fitFigures } from '../../ui/MonoText';
+import type { Size } from '../../ui/layout';
 import { TickingText } from '../TickingText';
+import type { SkinProps } from './Skin';
 
-export interface DigitsProps {
-  periodSec: number;
-  /** The timer colour, or the warning colour. */
-  color: string;
-  width: number;
-  maxSize: number;
-  testID?: string;
-}
+const BAR_HEIGHT = 4;
 
-export interface SkinProps extends DigitsProps {
-  /** For the progress: the accent, or the warning colour. */
-  progressColor: string;
-  /** The card has the screen to itself. */
-  solo?: boolean;
-}
+/** The height that a progress bar leaves to the figures. */
+export const aboveBar = ({ height }: Size): number => height - BAR_HEIGHT - SPACE.xs;
 
-/** Sized for the candle's longest reading, so that the figures keep one size all through it. */
-export function sizeFor(periodSec: number, width: number, maxSize: number): number {
-  return fitFigures(formatRemaining(periodSec).length, width, maxSize);
-}
-
-export function Digits({ periodSec, color, width, maxSize, testID }: DigitsProps): ReactElement {
-  const size = sizeFor(periodSec, width, maxSize);
+export function Digits({ periodSec, color, size, testID }: SkinProps): ReactElement {
   return (
     <TickingText
       testID={testID}
@@ -76,7 +60,7 @@ export function Stage({
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, gap: SPACE.xs },
   centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  track: { height: 4, borderRadius: RADIUS.full, overflow: 'hidden' },
+  track: { height: BAR_HEIGHT, borderRadius: RADIUS.full, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: RADIUS.full },
 });
 

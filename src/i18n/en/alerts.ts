@@ -59,6 +59,8 @@ export const alerts = {
     sound: 'Sound',
     bellOff: 'The bell on Home is off, so no timeframe rings.',
     turnOn: 'Turn on',
+    free: 'Any one timeframe is free',
+    freeBody: 'Having more than one on needs Pro.',
   },
   onboarding: {
     candlesTitle: 'Be at the chart when the candle closes',

@@ -45,6 +45,8 @@ export const settings = {
     disclaimerTitle: 'Disclaimer',
     disclaimer:
       'This app tells the time and is not investment advice. Its candles are UTC candles: forex brokers, stock sessions and some exchanges close 4H and 1D at other times. Alerts follow this device’s clock.',
+    main: 'Main timeframe',
+    noMain: 'No timeframe is on. Turn one on under Timeframes.',
   },
   upgrade: {
     title: 'Candle Close Pro',
@@ -61,6 +63,7 @@ export const settings = {
     nothingToRestore: 'No purchases were found to restore.',
     lapsedTitle: 'Your monthly plan has ended',
     lapsedBody: 'One timeframe stays on. Your sounds and look are kept and come back with Pro.',
+    current: 'Monthly · your current plan',
   },
   store: {
     offline: 'The device is offline.',

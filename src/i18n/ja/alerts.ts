@@ -59,6 +59,8 @@ export const alerts = {
     sound: '音',
     bellOff: 'ホームのベルがオフのため、どの時間足も鳴りません。',
     turnOn: 'オンにする',
+    free: 'どの時間足でも1つは無料',
+    freeBody: '2つ以上をオンにするにはProが必要です。',
   },
   onboarding: {
     candlesTitle: '足が確定するとき、チャートの前に',

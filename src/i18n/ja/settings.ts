@@ -45,6 +45,8 @@ export const settings = {
     disclaimerTitle: '免責事項',
     disclaimer:
       'このアプリは時刻を知らせる道具であり、投資助言ではありません。足はUTC基準です。FX業者、株式市場、一部の取引所では4Hと1Dの確定時刻が異なります。通知はこの端末の時計に従います。',
+    main: 'メインの時間足',
+    noMain: 'オンの時間足がありません。「時間足」で1つオンにしてください。',
   },
   upgrade: {
     title: 'Candle Close Pro',
@@ -61,6 +63,7 @@ export const settings = {
     nothingToRestore: '復元できる購入はありません。',
     lapsedTitle: '月額プランが終了しました',
     lapsedBody: '時間足は1つだけオンのままです。音と外観の設定は保存され、Proで元に戻ります。',
+    current: '月額 · 現在のプラン',
   },
   store: { offline: '端末がオフラインです。', refused: 'ストアがリクエストを拒否しました。' },
 };

@@ -59,6 +59,8 @@ export const alerts = {
     sound: '소리',
     bellOff: '홈의 종이 꺼져 있어 어떤 타임프레임도 울리지 않습니다.',
     turnOn: '켜기',
+    free: '어느 타임프레임이든 하나는 무료',
+    freeBody: '둘 이상 켜려면 Pro가 필요합니다.',
   },
   onboarding: {
     candlesTitle: '캔들이 마감될 때 차트 앞에',

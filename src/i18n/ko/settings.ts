@@ -45,6 +45,8 @@ export const settings = {
     disclaimerTitle: '유의 사항',
     disclaimer:
       '이 앱은 시간을 알려 주는 도구이며 투자 조언이 아닙니다. 캔들은 UTC 기준입니다. 외환 브로커, 주식 시장, 일부 거래소는 4H와 1D 마감 시각이 다릅니다. 알림은 이 기기의 시계를 따릅니다.',
+    main: '기본 타임프레임',
+    noMain: '켜진 타임프레임이 없습니다. 타임프레임에서 하나를 켜세요.',
   },
   upgrade: {
     title: 'Candle Close Pro',
@@ -62,6 +64,7 @@ export const settings = {
     lapsedTitle: '월간 요금제가 끝났습니다',
     lapsedBody:
       '타임프레임 하나는 계속 켜져 있습니다. 소리와 화면 설정은 보관되며 Pro와 함께 돌아옵니다.',
+    current: '월간 · 현재 요금제',
   },
   store: { offline: '기기가 오프라인입니다.', refused: '스토어가 요청을 거절했습니다.' },
 };

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { CountdownFace } from '../../components/skins/CountdownFace';
+import { SkinPreview } from '../../components/skins/SkinPreview';
 import { PERIOD_SEC } from '../../core/timeframes';
 import { useApp } from '../../hooks/useApp';
 import { useSetting } from '../../hooks/usePreferences';
-import { MAX_WIDTH } from '../../theme';
 import { Card } from '../../ui/Card';
 import { useContentWidth } from '../../ui/layout';
 import { Page } from '../../ui/Page';
@@ -17,19 +15,17 @@ import { SkinPicker } from './SkinPicker';
 export function AppearanceScreen(): ReactElement {
   const { t } = useTranslation();
   const { editSettings } = useApp();
-  const width = useContentWidth(MAX_WIDTH.page);
+  const width = useContentWidth();
   return (
     <Page title={t('tab.appearance')} subtitle={t('appearance.subtitle')}>
       {/* The daily candle, so that a warning colour hardly ever hides the one being chosen. */}
-      <View>
-        <CountdownFace
-          testID="look-preview"
-          skin={useSetting('skin')}
-          periodSec={PERIOD_SEC['1D']}
-          width={width}
-          maxSize={52}
-        />
-      </View>
+      <SkinPreview
+        testID="look-preview"
+        skin={useSetting('skin')}
+        periodSec={PERIOD_SEC['1D']}
+        width={width}
+        height={110}
+      />
       <Card>
         <ToggleRow
           testID="dark-background"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CountdownFace } from '../../components/skins/CountdownFace';
+import { SkinPreview } from '../../components/skins/SkinPreview';
 import { SKINS } from '../../core/settings';
 import { PERIOD_SEC } from '../../core/timeframes';
 import { useApp } from '../../hooks/useApp';
@@ -22,7 +22,7 @@ export function SkinPicker({ width }: { width: number }): ReactElement {
   const isLocked = useIsLocked();
   const palette = usePalette();
   const current = useSetting('skin');
-  const faceWidth = (width - SPACE.sm) / 2 - TILE_INSET;
+  const faceWidth = width * 0.49 - TILE_INSET;
   return (
     <Section exclusive label={t('appearance.skin')}>
       <View style={styles.tiles}>
@@ -40,13 +40,7 @@ export function SkinPicker({ width }: { width: number }): ReactElement {
               onPress={() => editSettings({ skin })}
               style={[styles.tile, choiceColors(palette, selected)]}
             >
-              <CountdownFace
-                cardProps={{ 'aria-hidden': true }}
-                skin={skin}
-                periodSec={PERIOD_SEC['1m']}
-                width={faceWidth}
-                maxSize={30}
-              />
+              <SkinPreview skin={skin} periodSec={PERIOD_SEC['1m']} width={faceWidth} height={76} />
               <View style={styles.caption}>
                 {locked && <AppIcon name="lock" color={palette.faint} size={12} />}
                 <AppText variant="strong" tone={selected ? 'accent' : 'soft'} style={styles.name}>
@@ -70,7 +64,6 @@ const styles = StyleSheet.create({
   },
   tile: {
     width: '49%',
-    minHeight: 120,
     padding: SPACE.xs,
     borderRadius: RADIUS.lg + SPACE.xs,
     borderWidth: 1,

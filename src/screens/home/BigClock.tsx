@@ -4,50 +4,49 @@ import { StyleSheet, View } from 'react-native';
 
 import { TickingText } from '../../components/TickingText';
 import { formatClock } from '../../core/format';
-import type { ClockFormat } from '../../core/settings';
 import { DAY_MS } from '../../core/zones';
 import { useSetting, useTimeZone } from '../../hooks/usePreferences';
 import { useToday, useZoneLabel } from '../../hooks/useTimeFormatter';
 import { dayLabel } from '../../i18n/dates';
 import { SPACE, usePalette } from '../../theme';
 import { AppText } from '../../ui/AppText';
-import { fitFigures } from '../../ui/MonoText';
 
-interface ReadingProps {
-  timeZone: string;
-  format?: ClockFormat;
+interface Props {
   size: number;
-  testID?: string;
+  /** At the left, under the zone's name alone. */
+  compact?: boolean;
 }
 
-export function ClockReading({ timeZone, format, ...figures }: ReadingProps): ReactElement {
-  const { text } = usePalette();
-  return (
-    <TickingText {...figures} color={text} read={(now) => formatClock(now, timeZone, format)} />
-  );
-}
-
-export function BigClock({ width }: { width: number }): ReactElement {
+export function BigClock({ size, compact }: Props): ReactElement {
   const { t } = useTranslation();
+  const { soft, text } = usePalette();
   const timeZone = useTimeZone();
+  const format = useSetting('format');
   const zone = useZoneLabel();
-  const today = useToday();
+  const day = dayLabel(t, useToday() * DAY_MS, 'UTC');
   return (
-    <View role="timer" style={styles.clock}>
-      <AppText variant="label" tone="faint" style={styles.caption}>
-        {zone} · {dayLabel(t, today * DAY_MS, 'UTC')}
+    <View role="timer" style={compact ? styles.compact : styles.clock}>
+      <AppText
+        variant="label"
+        tone="faint"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={compact && styles.tight}
+      >
+        {compact ? zone : `${zone} · ${day}`}
       </AppText>
-      <ClockReading
+      <TickingText
         testID="clock"
-        timeZone={timeZone}
-        format={useSetting('format')}
-        size={fitFigures(8, width, 54)}
+        size={size}
+        color={compact ? soft : text}
+        read={(now) => formatClock(now, timeZone, format)}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  clock: { alignItems: 'center', gap: 2, paddingTop: SPACE.xs },
-  caption: { textAlign: 'center' },
+  clock: { alignItems: 'center', gap: 6 },
+  compact: { flex: 1, alignItems: 'flex-start' },
+  tight: { maxWidth: '100%', letterSpacing: 0.4, paddingLeft: SPACE.xs / 2 },
 });

@@ -4,108 +4,90 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { CountdownFace } from '../../components/skins/CountdownFace';
 import { closeRings } from '../../core/alertOutlook';
-import { useStore } from '../../hooks/useStore';
-import { nextClose, secondsLeft } from '../../core/candles';
+import { hasJustClosed, nextClose, secondsLeft } from '../../core/candles';
 import { splitDuration } from '../../core/format';
+import type { Skin } from '../../core/settings';
 import type { TimeframeConfig } from '../../core/timeframes';
 import { useApp } from '../../hooks/useApp';
 import { useBellOn } from '../../hooks/useBellOn';
-import { useSetting } from '../../hooks/usePreferences';
+import { useTimeZone } from '../../hooks/usePreferences';
+import { useStore } from '../../hooks/useStore';
 import { useTick } from '../../hooks/useTick';
-import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { useToday } from '../../hooks/useTimeFormatter';
+import { momentLabel, repeatMark } from '../../i18n/dates';
 import { pointLabel } from '../../i18n/pointLabel';
-import { AppIcon } from '../../icons';
-import { SPACE, TYPE, usePalette } from '../../theme';
-import { AppText } from '../../ui/AppText';
+import { SPACE } from '../../theme';
+import type { CardLayout } from './cardLayout';
+import { CardHead, CloseTime } from './CardWords';
+import { CloseFlash } from './CloseFlash';
 
 const READ_ON_DEMAND = [{ name: 'activate' }];
 
 interface Props {
   config: TimeframeConfig;
-  width: number;
-  maxSize: number;
-  solo: boolean;
+  skin: Skin;
+  layout: CardLayout;
+  size: number;
 }
 
-function AlertPoint({ label, on }: { label: string; on: boolean }): ReactElement {
-  return (
-    <View style={styles.pair}>
-      <AppIcon name={on ? 'bell' : 'bellOff'} color={usePalette().faint} size={12} />
-      <AppText variant="note" tone="faint">
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
-export function CountdownCard({ config, solo, ...size }: Props): ReactElement {
+export function CountdownCard({ config, layout, ...face }: Props): ReactElement {
   const { t } = useTranslation();
   const { alerts, ticker } = useApp();
   const { id, periodSec } = config;
+  const timeZone = useTimeZone();
   const closeAt = useTick((now) => nextClose(now, periodSec));
-  const time = useTimeFormatter()(closeAt);
+  const justClosed = useTick((now) => hasJustClosed(now, periodSec));
+  const time = momentLabel(t, closeAt, timeZone, useToday());
+  const mark = repeatMark(t, closeAt, timeZone);
   const rules = useStore(alerts.rules);
-  const allowed = useBellOn() && config.rings !== 'never';
-  const bellOn = allowed && closeRings(rules, config, closeAt);
-  const point = bellOn
+  const mayRing = useBellOn() && config.rings !== 'never';
+  const rings = mayRing && closeRings(rules, config, closeAt);
+  const point = rings
     ? pointLabel(t, config.offsetSec)
-    : t(allowed ? 'home.quiet' : 'home.alertOff');
+    : t(mayRing ? 'home.quiet' : 'home.alertOff');
 
   function announce(): void {
     const left = splitDuration(secondsLeft(ticker.get(), periodSec));
     AccessibilityInfo.announceForAccessibility(t('home.timeLeft', { ...left }));
   }
 
+  const { width, height, padding } = layout;
+  const stacked = layout.style === 'stacked';
+  const head = <CardHead {...{ id, layout, rings, point, justClosed }} />;
+  const close = <CloseTime {...{ id, layout, time, mark }} />;
+  const frame = { width, height, paddingHorizontal: padding.x, paddingVertical: padding.y };
   return (
     <CountdownFace
-      {...size}
-      solo={solo}
-      skin={useSetting('skin')}
+      {...face}
+      box={layout.box}
       periodSec={periodSec}
       testID={`countdown-${id}`}
       // The label leaves out the time left, or a screen reader would repeat it every second.
       cardProps={{
         accessible: true,
         role: 'timer',
-        'aria-label': t('home.card', { timeframe: id, time, point }),
+        'aria-label': t('home.card', { timeframe: id, time: time + mark, point }),
         accessibilityHint: t('home.cardHint'),
         accessibilityActions: READ_ON_DEMAND,
         onAccessibilityAction: announce,
+        style: [styles.card, frame, !stacked && styles.inline],
       }}
-      above={
-        <View style={[styles.head, solo && styles.roomy]}>
-          <AppText
-            variant="figure"
-            tone="soft"
-            style={{ fontSize: solo ? TYPE.figure : TYPE.body }}
-          >
-            {id}
-          </AppText>
-          <AlertPoint label={point} on={bellOn} />
-        </View>
+      before={
+        <>
+          {justClosed && <CloseFlash testID={`closed-${id}`} />}
+          <View style={!stacked && styles.side}>
+            {head}
+            {!stacked && close}
+          </View>
+        </>
       }
-      below={
-        <View style={[styles.pair, styles.wrap, solo && styles.roomy]}>
-          <AppText variant={solo ? 'body' : 'note'} tone="faint">
-            {t('home.closes')}
-          </AppText>
-          <AppText testID={`close-${id}`} variant={solo ? 'figure' : 'smallFigure'} tone="soft">
-            {time}
-          </AppText>
-        </View>
-      }
+      after={stacked && close}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  head: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  pair: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.xs },
-  wrap: { flexWrap: 'wrap' },
-  roomy: { paddingVertical: SPACE.xs, columnGap: SPACE.sm },
+  card: { gap: SPACE.xs },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, gap: 1 },
 });

@@ -1,68 +1,61 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FACE_INSET } from '../../components/skins/CountdownFace';
+import { SKIN_DESIGNS } from '../../components/skins';
+import { formatRemaining } from '../../core/format';
 import type { TimeframeConfig } from '../../core/timeframes';
-import { SPACE } from '../../theme';
-import { fitFigures } from '../../ui/MonoText';
+import { useCharacters } from '../../hooks/useCandle';
+import { useSetting } from '../../hooks/usePreferences';
+import type { Size } from '../../ui/layout';
+import { CARD_GAP, layOutGrid } from './cardLayout';
+import type { CardLayout } from './cardLayout';
 import { CountdownCard } from './CountdownCard';
 
-const ROOMY_FROM = 700;
-const LONGEST_READING = '24:00:00'.length;
-
-/** The tallest figures that leave room for this many rows of cards. */
-const MAX_SIZE_BY_ROWS = [160, 64, 40, 32];
-
-/** Keeps the figures above the tab bar on a phone held sideways. */
-const HEIGHT_SHARE = 0.19;
-
-function columnsFor(count: number, width: number): number {
-  if (width < ROOMY_FROM) return count <= 3 ? 1 : 2;
-  return count <= 3 ? count : Math.ceil(count / 2);
+/** Its cards share one size of figures: the largest that fits the longest reading among them now. */
+function GridRow({
+  timeframes,
+  card,
+}: {
+  timeframes: TimeframeConfig[];
+  card: CardLayout;
+}): ReactElement {
+  const skin = useSetting('skin');
+  const characters = useCharacters(...timeframes.map((row) => row.periodSec));
+  const size = Math.floor(SKIN_DESIGNS[skin].fit(characters, card.box));
+  return (
+    <View style={styles.row}>
+      {timeframes.map((config) => (
+        <CountdownCard key={config.id} config={config} skin={skin} layout={card} size={size} />
+      ))}
+    </View>
+  );
 }
 
 export function CountdownGrid({
   timeframes,
-  width,
+  area,
 }: {
   timeframes: TimeframeConfig[];
-  width: number;
+  area: Size;
 }): ReactElement {
-  const { height } = useWindowDimensions();
-  const columns = columnsFor(timeframes.length, width);
-  const rows = Array.from({ length: Math.ceil(timeframes.length / columns) }, (_, row) =>
-    timeframes.slice(row * columns, (row + 1) * columns),
-  );
-  const cardWidth = (inRow: number): number => (width - (inRow - 1) * SPACE.sm) / inRow;
-  const solo = timeframes.length === 1;
-  const tallest = Math.min(MAX_SIZE_BY_ROWS[rows.length - 1] ?? 0, height * HEIGHT_SHARE);
-  // Neighbours share one size, that of the longest reading in the narrowest card.
-  const maxSize = solo
-    ? tallest
-    : fitFigures(LONGEST_READING, cardWidth(columns) - FACE_INSET, tallest);
-
+  // A second after its close, as 1H has its seven characters for that one second alone.
+  const characters = timeframes.map((row) => formatRemaining(row.periodSec - 1).length);
+  const { rows } = layOutGrid(characters, area, SKIN_DESIGNS[useSetting('skin')].fit);
+  const columns = rows[0]?.count ?? 0;
   return (
     <View style={styles.grid}>
-      {rows.map((row, index) => (
-        <View key={index} style={styles.row}>
-          {row.map((config) => (
-            <View key={config.id} style={styles.cell}>
-              <CountdownCard
-                config={config}
-                width={cardWidth(row.length)}
-                maxSize={maxSize}
-                solo={solo}
-              />
-            </View>
-          ))}
-        </View>
+      {rows.map(({ count, card }, row) => (
+        <GridRow
+          key={row}
+          timeframes={timeframes.slice(row * columns, row * columns + count)}
+          card={card}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, gap: SPACE.sm },
-  row: { flexGrow: 1, flexDirection: 'row', gap: SPACE.sm },
-  cell: { flex: 1 },
+  grid: { gap: CARD_GAP },
+  row: { flexDirection: 'row', gap: CARD_GAP },
 });

@@ -3,52 +3,54 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_WIDTH, SPACE, usePalette } from '../../theme';
+import { BAR, SPACE, usePalette } from '../../theme';
 import { AppText } from '../../ui/AppText';
-import { useIsWide } from '../../ui/layout';
 import { Bell } from './Bell';
+import { BigClock } from './BigClock';
+import { STRIP_HEIGHT, WIDE_HEADER_HEIGHT } from './homeLayout';
+import type { HomeLayout } from './homeLayout';
 import { LiveChip } from './LiveChip';
+import { TimeStopPill } from './TimeStopPill';
 
-/** In the wide layout the top bar has the wordmark, and only the two controls are left here. */
-export function HomeHeader(): ReactElement {
+/** Upright it has the wordmark. Where height is scarce it takes in the clock, and then Time Stop. */
+export function HomeHeader({ layout }: { layout: HomeLayout }): ReactElement {
   const { t } = useTranslation();
   const { card, hairline } = usePalette();
   const { top } = useSafeAreaInsets();
-  const wide = useIsWide();
-  const bar = {
-    backgroundColor: card,
-    borderColor: hairline,
-    borderBottomWidth: 1,
-    paddingTop: top + 6,
-  };
+  const { shape, margin, clockSize, chipInHeader } = layout;
+  const frame = {
+    upright: {
+      minHeight: top + BAR.header,
+      paddingTop: top,
+      backgroundColor: card,
+      borderColor: hairline,
+      borderBottomWidth: 1,
+    },
+    wide: { height: WIDE_HEADER_HEIGHT },
+    short: { height: top + STRIP_HEIGHT, paddingTop: top },
+  }[shape];
   return (
-    <View testID="home-header" style={[styles.header, wide ? styles.wide : bar]}>
-      {!wide && (
+    <View testID="home-header" style={[styles.header, { paddingHorizontal: margin }, frame]}>
+      {shape === 'upright' && (
         <AppText variant="mark" role="heading" maxFontSizeMultiplier={1.2} style={styles.wordmark}>
           {t('app.name')}
         </AppText>
       )}
-      <LiveChip />
+      {shape === 'wide' && (
+        <View style={[StyleSheet.absoluteFill, styles.middle]}>
+          <BigClock size={clockSize} />
+        </View>
+      )}
+      {shape === 'short' && <BigClock compact size={clockSize} />}
+      {chipInHeader && <LiveChip />}
+      {shape === 'short' && <TimeStopPill />}
       <Bell />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingBottom: 6,
-  },
-  wide: {
-    width: '100%',
-    maxWidth: MAX_WIDTH.home,
-    alignSelf: 'center',
-    paddingTop: SPACE.md,
-    paddingBottom: 0,
-  },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACE.sm },
+  middle: { justifyContent: 'center' },
   wordmark: { flexGrow: 1, flexShrink: 0 },
 });

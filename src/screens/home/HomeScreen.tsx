@@ -1,81 +1,86 @@
+import { useCallback, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { KeepAwake } from '../../components/KeepAwake';
-import { PermissionBanner } from '../../components/PermissionBanner';
 import { useApp } from '../../hooks/useApp';
-import { useBellOn } from '../../hooks/useBellOn';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { useSetting } from '../../hooks/usePreferences';
 import { useStore } from '../../hooks/useStore';
-import { MAX_WIDTH } from '../../theme';
-import { Banner } from '../../ui/Banner';
+import { SPACE } from '../../theme';
 import { Button } from '../../ui/Button';
 import { EmptyView } from '../../ui/EmptyView';
-import { useContentWidth } from '../../ui/layout';
+import { useScreenSize, useShape } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { AlertCoverage } from './AlertCoverage';
 import { BigClock } from './BigClock';
 import { CountdownGrid } from './CountdownGrid';
+import { SilentSwitchNote, WarningBanners } from './HomeBanners';
 import { HomeHeader } from './HomeHeader';
+import { layOutHome } from './homeLayout';
+import { LiveChip } from './LiveChip';
 import { LivePreview } from './LivePreview';
-import { RanOutBanner } from './RanOutBanner';
-import { SilencedBanner } from './SilencedBanner';
+import { TimeframeSwitch } from './TimeframeSwitch';
 import { TimeStopCard } from './TimeStopCard';
 
-export function HomeScreen(): ReactElement {
+function NoTimeframe(): ReactElement {
   const { t } = useTranslation();
-  const { alerts, editSettings, preferences, timeStop } = useApp();
   const openTab = useOpenTab();
-  const width = useContentWidth(MAX_WIDTH.home);
+  return (
+    <EmptyView icon="candles" title={t('home.emptyTitle')} lines={[t('home.emptyBody')]}>
+      <Button primary label={t('home.emptyAction')} onPress={() => openTab('timeframes')} />
+    </EmptyView>
+  );
+}
+
+/** All that comes and goes is below the countdowns, so they never move. */
+export function HomeScreen(): ReactElement {
+  const { preferences } = useApp();
   const enabled = useStore(preferences.timeframes).filter((row) => row.enabled);
-  const soundBlocked = useStore(alerts.soundBlocked);
-  const silentNoteSeen = useSetting('silentNoteSeen');
-  const bellOn = useBellOn();
-  // A running Time Stop comes straight after the cards, where seven of them still leave it in view.
-  const timing = useStore(timeStop.timer).state === 'running';
-  const timeStopCard = <TimeStopCard onPress={() => openTab('timeStop')} />;
+  const isPro = useStore(preferences.isPro);
+  const layout = layOutHome(useShape(), useScreenSize(), enabled.length);
+  const { shape, margin, grid } = layout;
+  const scroller = useRef<ScrollView>(null);
+  const showEnd = useCallback(() => scroller.current?.scrollToEnd({ animated: false }), []);
+  const coverage = enabled.length > 0 && <AlertCoverage />;
 
   return (
-    <Page header={<HomeHeader />} maxWidth={MAX_WIDTH.home}>
+    <Page
+      header={<HomeHeader layout={layout} />}
+      scrollRef={scroller}
+      contentStyle={[
+        styles.content,
+        { paddingHorizontal: margin },
+        shape === 'upright' && styles.roomy,
+      ]}
+    >
       <KeepAwake />
-      <PermissionBanner testID="permission-banner" title={t('permission.bannerTitle')} />
-      <SilencedBanner />
-      {alerts.ranOut && <RanOutBanner ranOut={alerts.ranOut} />}
-      {soundBlocked && (bellOn || timing) && (
-        <Banner
-          testID="sound-banner"
-          icon="muted"
-          title={t('home.soundBlocked')}
-          lines={[t('home.soundBlockedBody')]}
-          action={{ label: t('permission.ask'), onPress: () => alerts.preview('tick') }}
-        />
+      {shape === 'upright' && <BigClock size={layout.clockSize} />}
+      <View style={{ minHeight: grid.height }}>
+        {enabled.length > 0 ? <CountdownGrid timeframes={enabled} area={grid} /> : <NoTimeframe />}
+        {!isPro && enabled.length > 0 && <TimeframeSwitch current={enabled[0]?.id} />}
+      </View>
+      {shape !== 'short' && (
+        <View style={styles.row}>
+          <View style={styles.half}>
+            <TimeStopCard />
+          </View>
+          {shape === 'wide' && coverage && <View style={styles.half}>{coverage}</View>}
+        </View>
       )}
-      <BigClock width={width} />
-      {enabled.length > 0 ? (
-        <CountdownGrid timeframes={enabled} width={width} />
-      ) : (
-        <EmptyView icon="candles" title={t('home.emptyTitle')} lines={[t('home.emptyBody')]}>
-          <Button primary label={t('home.emptyAction')} onPress={() => openTab('timeframes')} />
-        </EmptyView>
-      )}
-      {timing && timeStopCard}
-      {enabled.length > 0 && <AlertCoverage />}
-      {!timing && timeStopCard}
-      <LivePreview />
-      {!silentNoteSeen && (
-        <Banner
-          testID="silent-note"
-          icon="vibrate"
-          title={t('settings.silentTitle')}
-          lines={[t('settings.silentBody')]}
-          action={{
-            testID: 'silent-note-dismiss',
-            label: t('common.gotIt'),
-            onPress: () => editSettings({ silentNoteSeen: true }),
-          }}
-        />
-      )}
+      <WarningBanners />
+      {shape !== 'wide' && coverage}
+      <SilentSwitchNote />
+      {!layout.chipInHeader && <LiveChip />}
+      <LivePreview onStarted={showEnd} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { maxWidth: '100%', paddingTop: 0 },
+  roomy: { paddingTop: SPACE.md },
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  half: { flex: 1 },
+});

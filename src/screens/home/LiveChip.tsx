@@ -34,7 +34,7 @@ export function LiveChip(): ReactElement {
   return (
     <PressableBase
       testID="live-chip"
-      accessibilityHint={state === 'running' ? t('live.stopHint') : undefined}
+      meaning={state}
       onPress={() => void live.press()}
       style={styles.target}
     >
@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
   target: { flexShrink: 1, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: SPACE.md,

@@ -1,31 +1,59 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { TimeStopLeft } from '../../components/TimeStopLeft';
 import { formatClock } from '../../core/format';
 import { useApp } from '../../hooks/useApp';
-import { useTimeZone } from '../../hooks/usePreferences';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { useSetting, useTimeZone } from '../../hooks/usePreferences';
 import { useStore } from '../../hooks/useStore';
-import { TYPE } from '../../theme';
+import { lengthLabel } from '../../i18n/lengthLabel';
+import { SPACE, TYPE } from '../../theme';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { LinkRow } from '../../ui/LinkRow';
+import { JustShown } from '../../ui/pressGuard';
 
-export function TimeStopCard({ onPress }: { onPress(): void }): ReactElement {
+/** Starts the last length in one tap, or shows the time left. */
+export function TimeStopCard(): ReactElement {
   const { t } = useTranslation();
-  const { state, deadline } = useStore(useApp().timeStop.timer);
+  const { timeStop } = useApp();
+  const openTab = useOpenTab();
+  const { state, deadline } = useStore(timeStop.timer);
+  const lastSec = useSetting('lastTimeStopSec');
   const time = formatClock(deadline, useTimeZone());
   const running = state === 'running';
   return (
-    <Card flush>
-      <LinkRow
-        testID="time-stop-card"
-        icon="timer"
-        title={t('tab.timeStop')}
-        lines={[running ? t('timeStop.exitAtTime', { time }) : t('timeStop.subtitle')]}
-        onPress={onPress}
-      >
-        {running && <TimeStopLeft deadline={deadline} size={TYPE.figure} />}
-      </LinkRow>
+    <Card flush style={styles.card}>
+      <View style={styles.link}>
+        <LinkRow
+          testID="time-stop-card"
+          icon="timer"
+          title={t('tab.timeStop')}
+          lines={[running ? t('timeStop.exitAtTime', { time }) : t('timeStop.idle')]}
+          onPress={() => openTab('timeStop')}
+        >
+          {running ? <TimeStopLeft deadline={deadline} size={TYPE.heading} /> : <></>}
+        </LinkRow>
+      </View>
+      {!running && (
+        <JustShown>
+          <View style={styles.start}>
+            <Button
+              testID="time-stop-again"
+              label={t('timeStop.startLength', { length: lengthLabel(t, lastSec) })}
+              onPress={() => timeStop.start(lastSec)}
+            />
+          </View>
+        </JustShown>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  link: { flex: 1 },
+  start: { maxWidth: '50%', paddingRight: SPACE.sm },
+});

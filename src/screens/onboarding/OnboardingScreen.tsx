@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CountdownFace } from '../../components/skins/CountdownFace';
+import { SkinPreview } from '../../components/skins/SkinPreview';
 import { PERIOD_SEC } from '../../core/timeframes';
 import { useApp } from '../../hooks/useApp';
-import { MAX_WIDTH, SPACE } from '../../theme';
+import { SPACE } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -17,7 +17,7 @@ import { Row } from '../../ui/Row';
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const { alerts, editSettings } = useApp();
-  const width = useContentWidth(MAX_WIDTH.page);
+  const width = useContentWidth();
   const [card, setCard] = useState<'candles' | 'alerts'>('candles');
   const first = card === 'candles';
 
@@ -32,9 +32,7 @@ export function OnboardingScreen(): ReactElement {
       <AppText variant="mark">{t('app.name')}</AppText>
       <View style={styles.card}>
         {first ? (
-          <View>
-            <CountdownFace skin="minimal" periodSec={PERIOD_SEC['1m']} width={width} maxSize={88} />
-          </View>
+          <SkinPreview skin="minimal" periodSec={PERIOD_SEC['1m']} width={width} height={150} />
         ) : (
           <Card>
             <Row icon="bellRing" title={t('alert.closesIn', { timeframe: '4H', seconds: 10 })} />
@@ -53,6 +51,7 @@ export function OnboardingScreen(): ReactElement {
       <Button
         primary
         testID="onboarding-next"
+        meaning={card}
         label={t(first ? 'onboarding.next' : 'onboarding.finish')}
         onPress={first ? () => setCard('alerts') : finish}
       />

@@ -16,7 +16,7 @@ export function EntitlementCard(): ReactElement {
   const formatTime = useTimeFormatter();
   const lifetime = product === 'lifetime';
   const timed = expiresAt
-    ? t('settings.planMonthly', { time: formatTime(expiresAt) })
+    ? t('settings.planMonthly', { time: formatTime(expiresAt - (expiresAt % 60_000)) })
     : t('settings.planFree');
   return (
     <Card>
@@ -25,7 +25,7 @@ export function EntitlementCard(): ReactElement {
           <Button primary testID="see-pro" label={t('settings.seePro')} onPress={upgrade.open} />
         )}
       </Row>
-      <RestoreButton testID="restore" />
+      <RestoreButton spins testID="restore" />
     </Card>
   );
 }

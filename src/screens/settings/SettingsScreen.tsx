@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlertPointPicker } from '../../components/AlertPointPicker';
 import { CLOCK_FORMATS } from '../../core/settings';
 import { ZONES } from '../../core/zones';
 import { useApp } from '../../hooks/useApp';
@@ -15,13 +14,13 @@ import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { EntitlementCard } from './EntitlementCard';
+import { MainTimeframe } from './MainTimeframe';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { alerts, editSettings, preferences } = useApp();
   const isLocked = useIsLocked();
   const settings = useStore(preferences.settings);
-  const main = useStore(preferences.timeframes).find((row) => row.id === settings.mainTimeframe);
   const { permission, action, hint } = usePermissionHelp();
 
   return (
@@ -56,14 +55,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
       </Card>
       <Card>
-        {main && (
-          <AlertPointPicker
-            label={t('settings.mainPoint')}
-            note={t('settings.mainPointBody', { timeframe: main.id })}
-            config={main}
-            handle="main-offset"
-          />
-        )}
+        <MainTimeframe />
         <Row
           icon="bell"
           title={t('permission.title')}

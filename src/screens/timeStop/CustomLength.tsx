@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { DurationParts } from '../../core/format';
+import { splitDuration } from '../../core/format';
 import { durationFault, MAX_DURATION_SEC } from '../../core/timeStop';
+import { useApp } from '../../hooks/useApp';
+import { useSetting } from '../../hooks/usePreferences';
 import { SPACE } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -18,9 +20,14 @@ const WHEELS = [
   { unit: 'seconds', max: 59 },
 ] as const;
 
-export function CustomLength({ onStart }: { onStart(durationSec: number): void }): ReactElement {
+interface Props {
+  onStart(durationSec: number): void;
+}
+
+export function CustomLength({ onStart }: Props): ReactElement {
   const { t } = useTranslation();
-  const [parts, setParts] = useState<DurationParts>({ hours: 0, minutes: 15, seconds: 0 });
+  const { editSettings } = useApp();
+  const [parts, setParts] = useState(splitDuration(useSetting('customTimeStopSec')));
   const durationSec = parts.hours * 3600 + parts.minutes * 60 + parts.seconds;
   const fault = durationFault(durationSec);
 
@@ -40,18 +47,22 @@ export function CustomLength({ onStart }: { onStart(durationSec: number): void }
           ))}
         </View>
       </Section>
-      {fault && (
-        <AppText role="alert" variant="small" tone="bad">
-          {t(`timeStop.${fault}`)}
-        </AppText>
-      )}
       <Button
         primary
         testID="time-stop-start"
         label={t('timeStop.start')}
         disabled={!!fault}
-        onPress={() => onStart(durationSec)}
+        once
+        onPress={() => {
+          editSettings({ customTimeStopSec: durationSec });
+          onStart(durationSec);
+        }}
       />
+      {fault && (
+        <AppText role="alert" variant="small" tone="bad">
+          {t(`timeStop.${fault}`)}
+        </AppText>
+      )}
     </Card>
   );
 }

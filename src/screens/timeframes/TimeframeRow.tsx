@@ -44,8 +44,6 @@ export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
     config.rings === 'inHours' &&
     !!hours &&
     !hasCloseInHours(hours, config.periodSec, ticker.get());
-  const name = t('timeframes.enable', { timeframe: id });
-  const locked = isLocked(change({ enabled: !config.enabled }));
 
   return (
     <Card flush>
@@ -64,10 +62,9 @@ export function TimeframeRow({ config, open, onPress }: Props): ReactElement {
           </AppText>
           <AppIcon name={open ? 'down' : 'right'} color={faint} size={14} />
         </PressableBase>
-        {locked && <AppIcon name="lock" color={faint} size={14} />}
         <Toggle
           testID={`enable-${id}`}
-          label={locked ? t('common.locked', { name }) : name}
+          label={t('timeframes.enable', { timeframe: id })}
           on={config.enabled}
           onChange={(enabled) => edit(change({ enabled }))}
         />

@@ -23,6 +23,7 @@ export function TimeframesScreen(): ReactElement {
   const { editSettings, preferences } = useApp();
   const { hairline } = usePalette();
   const timeframes = useStore(preferences.timeframes);
+  const isPro = useStore(preferences.isPro);
   const [openId, setOpenId] = useState<TimeframeId | null>(null);
   const [editingHours, setEditingHours] = useState(false);
   return (
@@ -60,6 +61,14 @@ export function TimeframesScreen(): ReactElement {
           onPress={() => setOpenId(config.id === openId ? null : config.id)}
         />
       ))}
+      {!isPro && (
+        <Banner
+          testID="free-limit"
+          icon="lock"
+          title={t('timeframes.free')}
+          lines={[t('timeframes.freeBody')]}
+        />
+      )}
       {editingHours && (
         <Sheet testID="hours-sheet" title={t('hours.title')} onClose={() => setEditingHours(false)}>
           <AlertHoursForm />

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { RestoreButton } from '../../components/RestoreButton';
-import { Toast } from '../../components/Toast';
 import type { Edit } from '../../core/tier';
 import { useApp } from '../../hooks/useApp';
 import { useStore } from '../../hooks/useStore';
 import { usePalette } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { JustShown } from '../../ui/pressGuard';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 
@@ -18,7 +18,8 @@ const BENEFITS = ['timeframes', 'sounds', 'looks'] as const;
 /** A sheet over the screen that it was opened from, so closing it is the way back. */
 export function UpgradeScreen({ lockedEdit }: { lockedEdit?: Edit }): ReactElement {
   const { t } = useTranslation();
-  const { upgrade } = useApp();
+  const { entitlement, upgrade } = useApp();
+  const current = useStore(entitlement.record).product;
   const { accent } = usePalette();
   const products = useStore(upgrade.products);
   const waiting = useStore(upgrade.waiting);
@@ -29,7 +30,6 @@ export function UpgradeScreen({ lockedEdit }: { lockedEdit?: Edit }): ReactEleme
       {BENEFITS.map((benefit) => (
         <Row key={benefit} icon="check" title={t(`upgrade.${benefit}`)} />
       ))}
-      <Toast />
       {waiting && (
         <ActivityIndicator
           testID="store-spinner"
@@ -38,14 +38,16 @@ export function UpgradeScreen({ lockedEdit }: { lockedEdit?: Edit }): ReactEleme
         />
       )}
       {products.map(({ id, price }) => (
-        <Button
-          primary
-          key={id}
-          testID={`buy-${id}`}
-          label={t(`upgrade.${id}`, { price })}
-          disabled={waiting}
-          onPress={() => upgrade.buy(id)}
-        />
+        // A slow store's prices come up under a finger that was aiming at something else.
+        <JustShown key={id}>
+          <Button
+            primary={id !== current}
+            testID={`buy-${id}`}
+            label={id === current ? t('upgrade.current') : t(`upgrade.${id}`, { price })}
+            disabled={waiting || id === current}
+            onPress={() => upgrade.buy(id)}
+          />
+        </JustShown>
       ))}
       {products.length === 0 && !waiting && (
         <Button label={t('common.retry')} onPress={upgrade.loadProducts} />

@@ -32,8 +32,9 @@ export function createLiveClockStore(
   const refused = createStore(false);
   const format = derive([settings], () => settings.get().format);
   let queue = Promise.resolve();
+  let pressing: Promise<void> | null = null;
 
-  // In turn, so that a double tap or a refresh during a start cannot leave two activities.
+  // In turn, so that a refresh during a start cannot leave two activities.
   const inTurn = (job: () => Promise<void>) => (): Promise<void> =>
     (queue = queue.then(job).catch(toasts.errorHandler('live')));
 
@@ -50,7 +51,7 @@ export function createLiveClockStore(
     else activity.set({ activityId: null, startedAt, state: 'expired' });
   });
 
-  const press = inTurn(async () => {
+  const toggle = inTurn(async () => {
     const before = state();
     if (before === 'running') {
       await liveClock.end();
@@ -74,6 +75,7 @@ export function createLiveClockStore(
       refused.set(false);
       return refresh();
     },
-    press,
+    // A second tap while the system is still answering the first would undo it.
+    press: () => (pressing ??= toggle().finally(() => (pressing = null))),
   };
 }

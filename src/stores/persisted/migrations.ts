@@ -13,7 +13,9 @@ const forEachRow =
   (data) =>
     Array.isArray(data) ? data.map(migrate) : data;
 
-export const SETTINGS_MIGRATIONS = [addFields({ alertHours: null })];
+export const SETTINGS_MIGRATIONS = [
+  addFields({ alertHours: null, lastTimeStopSec: 300, customTimeStopSec: 900 }),
+];
 
 export const TIMEFRAMES_MIGRATIONS = [
   forEachRow(addFields({ rings: 'inHours', offByLapse: false })),

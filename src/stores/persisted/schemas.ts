@@ -56,6 +56,12 @@ function lenient<T extends object>(
 
 const LAST_PRINTABLE_MS = Date.UTC(9999, 0);
 const EpochMs = v.pipe(v.number(), v.minValue(0), v.maxValue(LAST_PRINTABLE_MS));
+const DurationSec = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(MIN_DURATION_SEC),
+  v.maxValue(MAX_DURATION_SEC),
+);
 const OptionalId = v.nullable(v.string());
 
 const HalfHour = v.pipe(
@@ -78,6 +84,8 @@ export const SettingsSchema = lenient<Settings>(DEFAULT_SETTINGS, {
   shortMode: v.boolean(),
   alertHours: v.nullable(AlertHoursSchema),
   mainTimeframe: v.picklist(TIMEFRAME_IDS),
+  lastTimeStopSec: DurationSec,
+  customTimeStopSec: DurationSec,
   darkBg: v.boolean(),
   timerColor: v.picklist(TIMER_COLORS),
   accentColor: v.picklist(ACCENT_COLORS),
@@ -110,12 +118,7 @@ export const TimeframesSchema: Schema<TimeframeConfig[]> = v.pipe(
 export const TimeStopSchema: Schema<TimeStop> = v.pipe(
   lenient(NO_TIME_STOP, {
     id: v.string(),
-    durationSec: v.pipe(
-      v.number(),
-      v.integer(),
-      v.minValue(MIN_DURATION_SEC),
-      v.maxValue(MAX_DURATION_SEC),
-    ),
+    durationSec: DurationSec,
     startedAt: EpochMs,
     deadline: EpochMs,
     state: v.picklist(TIME_STOP_STATES),

@@ -31,5 +31,5 @@ export function Toast(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  toast: { paddingVertical: SPACE.md },
+  toast: { paddingVertical: SPACE.md, pointerEvents: 'none' },
 });

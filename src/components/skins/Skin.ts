@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+
+import type { Size } from '../../ui/layout';
+
+export interface SkinProps {
+  periodSec: number;
+  /** The timer colour, or the warning colour. */
+  color: string;
+  /** The accent, or the warning colour. */
+  progressColor: string;
+  /** The room that the skin has, and the size of its figures in that room. */
+  box: Size;
+  size: number;
+  testID?: string;
+}
+
+export interface SkinDesign {
+  View: ComponentType<SkinProps>;
+  /** The largest figures with which this many characters, and the progress, fit the box. */
+  fit(characters: number, box: Size): number;
+}

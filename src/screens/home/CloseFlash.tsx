@@ -1,0 +1,34 @@
+import { useContext, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+
+import { RADIUS, usePalette } from '../../theme';
+import { NATIVE_DRIVER, ReducedMotionContext } from '../../ui/motion';
+
+const OPACITY = { first: 0.45, resting: 0.2 };
+const FADE_MS = 300;
+
+/** Lights a card up as its candle closes. With reduced motion it is a steady tint. */
+export function CloseFlash({ testID }: { testID: string }): ReactElement {
+  const { accent } = usePalette();
+  const still = useContext(ReducedMotionContext);
+  const [opacity] = useState(() => new Animated.Value(still ? OPACITY.resting : OPACITY.first));
+  useEffect(() => {
+    if (still) return;
+    Animated.timing(opacity, {
+      toValue: OPACITY.resting,
+      duration: FADE_MS,
+      ...NATIVE_DRIVER,
+    }).start();
+  }, [opacity, still]);
+  return (
+    <Animated.View
+      testID={testID}
+      style={[StyleSheet.absoluteFill, styles.flash, { backgroundColor: accent, opacity }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  flash: { borderRadius: RADIUS.lg - 1, pointerEvents: 'none' },
+});

@@ -20,7 +20,13 @@ import { describeCause } from '../stores/toasts';
 import { ReducedMotionContext, useSystemReducedMotion } from '../ui/motion';
 import { OverlayProvider } from '../ui/Overlay';
 import { AppOverlay } from './AppOverlay';
-import { Tabs } from './Tabs';
+import { Main } from './Main';
+
+/** A browser knows its insets only after a layout, and without these nothing is drawn until then. */
+const NO_INSETS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 function logCrash(error: unknown, { componentStack }: ErrorInfo): void {
   console.error(error instanceof Error ? error.stack : error, componentStack);
@@ -72,7 +78,7 @@ function Content(): ReactElement | null {
     <OverlayProvider overlay={<AppOverlay />}>
       <StatusBar style={barContent} />
       <NavigationBar style={barContent} />
-      {onboarded ? <Tabs /> : <OnboardingScreen />}
+      {onboarded ? <Main /> : <OnboardingScreen />}
       <OverEveryScreen />
     </OverlayProvider>
   );
@@ -80,7 +86,7 @@ function Content(): ReactElement | null {
 
 export function Root({ app }: { app: App }): ReactElement {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
       <I18nextProvider i18n={i18n}>
         <ReducedMotionContext value={useSystemReducedMotion()}>
           <AppContext value={app}>

@@ -37,6 +37,7 @@ function ScreenFocus({ children }: { children: ReactNode }): ReactElement {
 const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
   <ScreenFocus>{children}</ScreenFocus>
 );
+const Home = (): ReactElement => <HomeScreen />;
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function Tabs(): ReactElement {
@@ -54,11 +55,12 @@ export function Tabs(): ReactElement {
         screenLayout={screenLayout}
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
-        <Screen name="home" component={HomeScreen} />
-        <Screen name="timeframes" component={TimeframesScreen} />
-        <Screen name="timeStop" component={TimeStopScreen} />
-        <Screen name="appearance" component={AppearanceScreen} />
-        <Screen name="settings" component={SettingsScreen} />
+        <Screen name="home" component={Home} />
+        {/* In a browser a module runs when it is first used, so these wait for their first visit. */}
+        <Screen name="timeframes" getComponent={() => TimeframesScreen} />
+        <Screen name="timeStop" getComponent={() => TimeStopScreen} />
+        <Screen name="appearance" getComponent={() => AppearanceScreen} />
+        <Screen name="settings" getComponent={() => SettingsScreen} />
       </Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '../../icons';
@@ -35,13 +34,12 @@ interface HeadProps {
   id: string;
   layout: CardLayout;
   rings: boolean;
-  point: string;
+  status: string;
   justClosed: boolean;
 }
 
 /** The timeframe, and whether its next close will ring. */
-export function CardHead({ id, layout, rings, point, justClosed }: HeadProps): ReactElement {
-  const { t } = useTranslation();
+export function CardHead({ id, layout, rings, status, justClosed }: HeadProps): ReactElement {
   const { accent, faint, text } = usePalette();
   return (
     <View style={[styles.pair, layout.style === 'stacked' && styles.apart]}>
@@ -56,7 +54,7 @@ export function CardHead({ id, layout, rings, point, justClosed }: HeadProps): R
         />
         {hasWords(layout) && (
           <Note layout={layout} tone={justClosed ? 'text' : 'faint'}>
-            {justClosed ? t('home.closed') : point}
+            {status}
           </Note>
         )}
       </View>
@@ -67,15 +65,15 @@ export function CardHead({ id, layout, rings, point, justClosed }: HeadProps): R
 interface CloseProps {
   id: string;
   layout: CardLayout;
+  caption: string;
   time: string;
   mark: string;
 }
 
-export function CloseTime({ id, layout, time, mark }: CloseProps): ReactElement {
-  const { t } = useTranslation();
+export function CloseTime({ id, layout, caption, time, mark }: CloseProps): ReactElement {
   return (
     <View style={styles.pair}>
-      {hasWords(layout) && <Note layout={layout}>{t('home.closes')}</Note>}
+      {hasWords(layout) && <Note layout={layout}>{caption}</Note>}
       <Note layout={layout} testID={`close-${id}`} variant="smallFigure" tone="soft">
         {time}
       </Note>

@@ -53,8 +53,13 @@ export function CountdownCard({ config, layout, ...face }: Props): ReactElement 
 
   const { width, height, padding } = layout;
   const stacked = layout.style === 'stacked';
-  const head = <CardHead {...{ id, layout, rings, point, justClosed }} />;
-  const close = <CloseTime {...{ id, layout, time, mark }} />;
+  const head = (
+    <CardHead
+      {...{ id, layout, rings, justClosed }}
+      status={justClosed ? t('home.closed') : point}
+    />
+  );
+  const close = <CloseTime {...{ id, layout, time, mark }} caption={t('home.closes')} />;
   const frame = { width, height, paddingHorizontal: padding.x, paddingVertical: padding.y };
   return (
     <CountdownFace

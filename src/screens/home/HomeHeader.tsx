@@ -13,7 +13,13 @@ import { LiveChip } from './LiveChip';
 import { TimeStopPill } from './TimeStopPill';
 
 /** Upright it has the wordmark. Where height is scarce it takes in the clock, and then Time Stop. */
-export function HomeHeader({ layout }: { layout: HomeLayout }): ReactElement {
+export function HomeHeader({
+  layout,
+  controls,
+}: {
+  layout: HomeLayout;
+  controls: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { card, hairline } = usePalette();
   const { top } = useSafeAreaInsets();
@@ -42,9 +48,9 @@ export function HomeHeader({ layout }: { layout: HomeLayout }): ReactElement {
         </View>
       )}
       {shape === 'short' && <BigClock compact size={clockSize} />}
-      {chipInHeader && <LiveChip />}
-      {shape === 'short' && <TimeStopPill />}
-      <Bell />
+      {controls && chipInHeader && <LiveChip />}
+      {controls && shape === 'short' && <TimeStopPill />}
+      {controls && <Bell />}
     </View>
   );
 }

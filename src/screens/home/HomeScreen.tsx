@@ -13,16 +13,12 @@ import { Button } from '../../ui/Button';
 import { EmptyView } from '../../ui/EmptyView';
 import { useScreenSize, useShape } from '../../ui/layout';
 import { Page } from '../../ui/Page';
-import { AlertCoverage } from './AlertCoverage';
+import { BelowCountdowns } from './BelowCountdowns';
 import { BigClock } from './BigClock';
 import { CountdownGrid } from './CountdownGrid';
-import { SilentSwitchNote, WarningBanners } from './HomeBanners';
 import { HomeHeader } from './HomeHeader';
 import { layOutHome } from './homeLayout';
-import { LiveChip } from './LiveChip';
-import { LivePreview } from './LivePreview';
 import { TimeframeSwitch } from './TimeframeSwitch';
-import { TimeStopCard } from './TimeStopCard';
 
 function NoTimeframe(): ReactElement {
   const { t } = useTranslation();
@@ -34,8 +30,12 @@ function NoTimeframe(): ReactElement {
   );
 }
 
-/** All that comes and goes is below the countdowns, so they never move. */
-export function HomeScreen(): ReactElement {
+interface Props {
+  /** Leaves out the controls, which need the navigator. */
+  countdownsOnly?: boolean;
+}
+
+export function HomeScreen({ countdownsOnly }: Props): ReactElement {
   const { preferences } = useApp();
   const enabled = useStore(preferences.timeframes).filter((row) => row.enabled);
   const isPro = useStore(preferences.isPro);
@@ -43,11 +43,10 @@ export function HomeScreen(): ReactElement {
   const { shape, margin, grid } = layout;
   const scroller = useRef<ScrollView>(null);
   const showEnd = useCallback(() => scroller.current?.scrollToEnd({ animated: false }), []);
-  const coverage = enabled.length > 0 && <AlertCoverage />;
 
   return (
     <Page
-      header={<HomeHeader layout={layout} />}
+      header={<HomeHeader layout={layout} controls={!countdownsOnly} />}
       scrollRef={scroller}
       contentStyle={[
         styles.content,
@@ -58,22 +57,16 @@ export function HomeScreen(): ReactElement {
       <KeepAwake />
       {shape === 'upright' && <BigClock size={layout.clockSize} />}
       <View style={{ minHeight: grid.height }}>
-        {enabled.length > 0 ? <CountdownGrid timeframes={enabled} area={grid} /> : <NoTimeframe />}
+        {enabled.length > 0 ? (
+          <CountdownGrid timeframes={enabled} area={grid} />
+        ) : (
+          !countdownsOnly && <NoTimeframe />
+        )}
         {!isPro && enabled.length > 0 && <TimeframeSwitch current={enabled[0]?.id} />}
       </View>
-      {shape !== 'short' && (
-        <View style={styles.row}>
-          <View style={styles.half}>
-            <TimeStopCard />
-          </View>
-          {shape === 'wide' && coverage && <View style={styles.half}>{coverage}</View>}
-        </View>
+      {!countdownsOnly && (
+        <BelowCountdowns layout={layout} hasAlerts={enabled.length > 0} showEnd={showEnd} />
       )}
-      <WarningBanners />
-      {shape !== 'wide' && coverage}
-      <SilentSwitchNote />
-      {!layout.chipInHeader && <LiveChip />}
-      <LivePreview onStarted={showEnd} />
     </Page>
   );
 }
@@ -81,6 +74,4 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { maxWidth: '100%', paddingTop: 0 },
   roomy: { paddingTop: SPACE.md },
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  half: { flex: 1 },
 });

@@ -1,6 +1,8 @@
 import type { Clock } from './Clock';
 import { plainClock } from './plain';
 
+const WORKER_AFTER_MS = 2000;
+
 interface Waiting {
   dueAt: number;
   fire(): void;
@@ -11,15 +13,23 @@ interface Waiting {
  * hidden each timer also runs in the worker, and whichever ends first fires it.
  */
 export function createSystemClock(): Clock {
-  const worker = new Worker('timer-worker.js');
   const waiting = new Map<number, Waiting>();
   let lastId = 0;
+  let worker: Worker | undefined;
 
-  function runInWorker({ dueAt }: Waiting, id: number): void {
-    if (document.hidden) worker.postMessage({ id, delayMs: Math.ceil(dueAt - performance.now()) });
+  function startWorker(): Worker {
+    worker ??= new Worker('timer-worker.js');
+    worker.onmessage ??= ({ data: id }: MessageEvent<number>) => waiting.get(id)?.fire();
+    return worker;
   }
 
-  worker.onmessage = ({ data: id }: MessageEvent<number>) => waiting.get(id)?.fire();
+  function runInWorker({ dueAt }: Waiting, id: number): void {
+    if (!document.hidden) return;
+    startWorker().postMessage({ id, delayMs: Math.ceil(dueAt - performance.now()) });
+  }
+
+  // Once the first countdown is drawn, and while its file is still sure to be within reach.
+  plainClock.setTimer(startWorker, WORKER_AFTER_MS);
   document.addEventListener('visibilitychange', () => waiting.forEach(runInWorker));
 
   return {

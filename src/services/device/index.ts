@@ -1,16 +1,19 @@
 import { openSettings } from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import type { Device } from './Device';
-import { sensors } from './sensors';
 
 export const systemDevice: Device = {
-  ...sensors,
+  // iOS is "inactive" under Control Centre or a system prompt, with the countdown still on show.
+  isForeground: () => AppState.currentState !== 'background',
   onPresenceChange(listener) {
-    sensors.onPresenceChange(listener);
+    AppState.addEventListener('change', listener);
     // Android sends only this when its shade closes, where Do Not Disturb may have been switched.
     AppState.addEventListener('focus', listener);
   },
+  timeZone: () => getCalendars()[0].timeZone,
+  languages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
   openSettings,
   page: null,
 };

@@ -1,8 +1,10 @@
 import type { Device } from './Device';
-import { sensors } from './sensors';
 
 export const systemDevice: Device = {
-  ...sensors,
+  isForeground: () => !document.hidden,
+  onPresenceChange: (listener) => document.addEventListener('visibilitychange', listener),
+  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  languages: () => navigator.languages.map((tag) => tag.replace(/-.*/, '')),
   openSettings: null,
   page: {
     setTitle(title) {

@@ -25,18 +25,28 @@ async function notify(alert: Alert, silent: boolean): Promise<void> {
   }
 }
 
+/** Not a timer, which a hidden tab would hold back. */
+function nextTask(): Promise<void> {
+  const { port1, port2 } = new MessageChannel();
+  port2.postMessage(null);
+  return new Promise<unknown>((arrived) => (port1.onmessage = arrived)).then(() => port1.close());
+}
+
 export function createSystemScheduler(clock: Clock): AlertScheduler {
+  const inMemory = createInMemoryScheduler(clock, {
+    readPermission,
+    carryOver: (pending) => carryOverReload(clock, pending),
+    requestPermission: async () => canNotify() && Notification.requestPermission(),
+    async watchPermission(onChange) {
+      if (!canNotify()) return;
+      (await navigator.permissions.query({ name: 'notifications' })).onchange = onChange;
+    },
+  });
   return {
-    ...createInMemoryScheduler(clock, {
-      readPermission,
-      carryOver: (pending) => carryOverReload(clock, pending),
-      requestPermission: async () => canNotify() && Notification.requestPermission(),
-      async watchPermission(onChange) {
-        if (!canNotify()) return;
-        (await navigator.permissions.query({ name: 'notifications' })).onchange = onChange;
-      },
-    }),
+    ...inMemory,
     needsOpenPage: true,
     notify,
+    // Every call here answers at once, so a whole pass would run before the page could draw.
+    listPending: () => nextTask().then(inMemory.listPending),
   };
 }

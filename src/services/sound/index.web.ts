@@ -14,9 +14,9 @@ const GESTURE_KEYS = new Set(['Enter', ' ']);
 
 /** Plain audio elements, because expo-audio hides the refusal that says a tap is needed. */
 export function createSystemSpeaker(clock: Clock): Speaker {
-  const players = new Map(
-    SOUNDS.map((name) => [name, new Audio(Asset.fromModule(SOUND_FILES[name]).uri)]),
-  );
+  const players: Partial<Record<SoundName, HTMLAudioElement>> = {};
+  const playerOf = (sound: SoundName): HTMLAudioElement =>
+    (players[sound] ??= new Audio(Asset.fromModule(SOUND_FILES[sound]).uri));
   let hooks: SpeakerHooks | undefined;
   let blocked = true;
 
@@ -29,17 +29,17 @@ export function createSystemSpeaker(clock: Clock): Speaker {
   function onGesture(): void {
     if (!blocked) return;
     // Safari lifts its block for each element that is loaded during a gesture.
-    players.forEach((player) => player.paused && player.load());
+    SOUNDS.map(playerOf).forEach((player) => player.paused && player.load());
     setBlocked(false);
   }
 
   async function play(sound: SoundName): Promise<SoundOutcome> {
-    const player = players.get(sound);
+    const player = playerOf(sound);
     // Pausing rejects a pending `play()` with an AbortError.
-    const stopWaiting = clock.setTimer(() => document.hidden && player?.pause(), HIDDEN_START_MS);
+    const stopWaiting = clock.setTimer(() => document.hidden && player.pause(), HIDDEN_START_MS);
     try {
-      if (player) player.currentTime = 0;
-      await player?.play();
+      player.currentTime = 0;
+      await player.play();
       setBlocked(false);
       return 'played';
     } catch (cause) {

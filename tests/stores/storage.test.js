@@ -1,4 +1,5 @@
 import formatOne from './format-1.json';
+import formatTwo from './format-2.json';
 import { createPhone, openPhone } from '../support/phone';
 import { utc } from '../support/time';
 
@@ -52,6 +53,13 @@ test('data in format 1 opens whole', async () => {
     ...stored('entitlement'),
     lastCheckedAt: utc('12:00:30'),
   });
+  expect(app.toasts.current.get()).toBeNull();
+});
+
+test('data in format 2 opens whole', async () => {
+  const app = await phoneWithData((records) => Object.assign(records, formatTwo)).launch();
+  expect(app.preferences.settings.get()).toEqual(formatTwo[SETTINGS].data);
+  expect(app.preferences.timeframes.get()).toEqual(formatTwo['candle-close.timeframes'].data);
   expect(app.toasts.current.get()).toBeNull();
 });
 

@@ -30,7 +30,7 @@ export function settingsForTier(settings: Settings, isPro: boolean): Settings {
   return isPro ? settings : { ...settings, ...FREE_LOOK };
 }
 
-/** The rows in force, with the stored sounds masked in the same way. */
+/** The timeframes in force, with the stored sounds masked in the same way. */
 export function timeframesForTier(
   timeframes: TimeframeConfig[],
   isPro: boolean,
@@ -72,7 +72,7 @@ export function keepOneTimeframe(
   );
 }
 
-/** Undoes the lapse rule, for the rows that the user has not switched since. */
+/** Undoes the lapse rule, for the timeframes that the user has not switched since. */
 export function restoreTimeframes(timeframes: TimeframeConfig[]): TimeframeConfig[] {
   if (!timeframes.some((row) => row.offByLapse)) return timeframes;
   return timeframes.map((row) =>

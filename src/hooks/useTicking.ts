@@ -8,7 +8,7 @@ export type Percent = `${number}%`;
 /** The value to draw now, and a ref for the element that shows it. */
 export type Ticking<Value, Element> = [value: Value, ref: Ref<Element>];
 
-/** Text that changes every second. A phone redraws it through React; see the web twin. */
+/** Text that changes every second. A phone redraws it through React; useTicking.web.ts does not. */
 export function useTickingText(read: (nowMs: number) => string): Ticking<string, Text> {
   return [useTick(read), null];
 }

@@ -25,7 +25,7 @@ const BODIES = [
   [0.15, 0.5],
 ] as const;
 
-const chartHeight = (box: Size): number => Math.round(Math.min(box.height * 0.22, 96));
+const chartHeight = (box: Size): number => Math.round(Math.min(box.height * 0.22, 56));
 
 /** One more candle is lit for each twelfth of the period. */
 function Candles({ periodSec, progressColor, box }: SkinProps): ReactElement {

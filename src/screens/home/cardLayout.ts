@@ -36,7 +36,7 @@ export const noteHeight = (noteSize: number): number => Math.round(noteSize * 1.
 /** `labelRoom` is the width of the narrowest card, so that all labels have one size. */
 function layOutCard(style: CardStyle, { width, height }: Size, labelRoom: number): CardLayout {
   const stacked = style === 'stacked';
-  const padding = { x: clamp(labelRoom / 24, 8, 20), y: clamp((height - 30) / 10, 1, 12) };
+  const padding = { x: clamp(labelRoom / 24, 8, 20), y: clamp((height - 34) / 6, 1, 12) };
   const labelSize = stacked
     ? clamp(Math.min(height * 0.16, labelRoom * 0.13), 20, 46)
     : clamp(Math.min(height * 0.4, labelRoom * 0.1), 20, 56);

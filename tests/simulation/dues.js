@@ -24,6 +24,9 @@ export function createDues({ clock, system }, os) {
     /** Why an alert outside every claim is not owed. */
     excuse: 'passCutShort',
     timeStopOwed: false,
+    /** Whether the app has had time to take back an earlier Time Stop's alert. */
+    timeStopSettled: false,
+    hasFailed: () => failed,
     /** Whether the app has had time for the nearest alert in its current spell of running. */
     hasStarted: () => !!spell?.nearest,
     hasHadTimeForAll: () => !!spell?.window && !failed,
@@ -49,7 +52,7 @@ export function createDues({ clock, system }, os) {
       if (spell) dues.restart();
     },
     timeStopChanged() {
-      dues.timeStopOwed = false;
+      Object.assign(dues, { timeStopOwed: false, timeStopSettled: false });
       if (spell) spell.timeStopFrom = clock.uptime();
     },
     /** What was set before no longer counts. */
@@ -87,6 +90,7 @@ export function createDues({ clock, system }, os) {
       const from = clock.now() + marginMs;
 
       if (clock.uptime() - spell.timeStopFrom > needs('timeStop')) {
+        dues.timeStopSettled = true;
         dues.timeStopOwed ||= choices.timeStop?.deadline > from;
       }
       if (!spell.nearest && ranMs > needs('nearest')) {

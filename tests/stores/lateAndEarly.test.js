@@ -119,3 +119,9 @@ test.each([2, 20])(
     expect(sounds(phone)).toEqual([expect.stringMatching(/^12:01:00 /)]);
   },
 );
+
+test('the window is topped up after an alert that the app rang in the system’s place', async () => {
+  const phone = await openPhone({ os: 'android', rows: { '1m': {} }, at: '12:00:57' });
+  await phone.clock.advance(5 * SECOND);
+  expect([phone.heardInApp(), phone.pendingCandles().length]).toEqual([['12:01:00 tick'], 60]);
+});

@@ -90,8 +90,8 @@ export function createAlerts(services: Services, sources: Sources): Alerts {
       (permission.get() ?? 'granted') === 'granted' ? pending.holds(lanes[lane], instant) : 'no',
     ring(alert) {
       void ringer.ring(alert, 'app');
-      if (!lanes.timeStop.owns(alert.notificationId)) return;
-      rungByApp.add(ringKey(alert));
+      if (lanes.timeStop.owns(alert.notificationId)) rungByApp.add(ringKey(alert));
+      // As after the system's own ring, there is a place to fill, or a Time Stop to take back.
       sync.update();
     },
   });

@@ -166,7 +166,7 @@ export function createAuditor(phone) {
 
   function checkTimeStopLength() {
     const { id, durationSec, deadline, state } = choices.timeStop;
-    if (seen.foreground && state === 'running' && id + durationSec === timeStopEnd.name) {
+    if (state === 'running' && id + durationSec === timeStopEnd.name) {
       if (deadline - clock.now() + clock.uptime() > timeStopEnd.uptime + 600)
         faults.timeStopGrew.push(iso(clock.now()));
     }
@@ -214,6 +214,8 @@ export function createAuditor(phone) {
     seen = { wallMs: clock.now(), process, foreground };
     dues.update(choices, foreground);
     if (foreground && dues.hasHadTimeForAll()) uncleared = 0;
+    // An app that is killed before its next tick has never seen the change.
+    if (!foreground) timeStopEnd = null;
     if (process && timeStopEnd && clock.uptime() > timeStopEnd.checkAt) checkTimeStopLength();
   }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -13,7 +14,13 @@ interface Props {
   dot?: number;
 }
 
-export function Ring({ size, stroke, fraction, color, dot = 0 }: Props): ReactElement {
+export const Ring = memo(function Ring({
+  size,
+  stroke,
+  fraction,
+  color,
+  dot = 0,
+}: Props): ReactElement {
   const { outline } = usePalette();
   const centre = size / 2;
   const radius = centre - Math.max(stroke / 2, dot);
@@ -39,4 +46,4 @@ export function Ring({ size, stroke, fraction, color, dot = 0 }: Props): ReactEl
       )}
     </Svg>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,8 @@ const INSIDE_SHARE = 0.84;
 const holdsFigures = ({ width, height }: Size): boolean => height >= width * 0.85;
 
 function Satellite({ periodSec, progressColor, ring }: SkinProps & { ring: number }): ReactElement {
-  const fraction = useProgress(periodSec);
+  // The digits turn first, and the ring follows.
+  const fraction = useDeferredValue(useProgress(periodSec));
   return (
     <Ring
       size={ring}

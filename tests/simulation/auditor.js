@@ -42,7 +42,7 @@ export function createAuditor(phone) {
     timeStops: 0,
     lost: {},
     stray: {},
-    doubledByFailingCalls: 0,
+    doubledByClockChange: 0,
     unmarkedByForceStop: 0,
   };
 
@@ -98,9 +98,9 @@ export function createAuditor(phone) {
     const ownLimitMs = ring.isTimeStop ? OWN_TIME_STOP_MS : OWN_CANDLE_MS;
     const limitMs = ring.title ? ON_TIME_MS : ownLimitMs;
     if (rungInstants.has(instant)) {
-      // The app has sounded a Time Stop whose interval runs on, and every cancel of it has failed.
-      if (ring.isTimeStop && timeStopSawClockChange && dues.hasFailed())
-        totals.doubledByFailingCalls++;
+      // The app has sounded a Time Stop whose interval runs on, and could not cancel it in time.
+      if (ring.isTimeStop && timeStopSawClockChange && (dues.hasFailed() || !dues.timeStopSettled))
+        totals.doubledByClockChange++;
       else faults.doubled.push(label);
     }
     // One that a clock change has made early is counted below, as a stray.

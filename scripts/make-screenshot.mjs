@@ -4,7 +4,7 @@ import { chromium } from '@playwright/test';
 import { launchOptions } from './chromium.js';
 import { serve } from './serve.js';
 
-const AT = Date.parse('2027-01-06T07:14:34Z');
+const AT = Date.parse('2027-01-06T07:14:22Z');
 
 const server = await serve('dist');
 const browser = await chromium.launch(launchOptions());
@@ -16,7 +16,11 @@ const page = await browser.newPage({
 const shots = [];
 
 async function shootAfter(...handles) {
-  for (const handle of handles) await page.getByTestId(handle).click();
+  for (const handle of handles) {
+    await page.getByTestId(handle).waitFor();
+    await page.clock.runFor(400);
+    await page.getByTestId(handle).click();
+  }
   await page.clock.runFor(4000);
   shots.push(`<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`);
 }
@@ -25,9 +29,22 @@ await page.clock.install({ time: AT - 60_000 });
 await page.clock.pauseAt(AT);
 await page.goto(server.url);
 await shootAfter('onboarding-next', 'onboarding-next', 'silent-note-dismiss');
-const others = ['enable-5m', 'enable-15m', 'enable-4H', 'enable-1D'];
-await shootAfter('tab-timeframes', 'enable-1m', 'buy-lifetime', ...others, 'tab-home');
-await shootAfter('tab-timeframes', 'row-15m', 'offset-15m-20', 'sound-15m-bell');
+const others = ['enable-5m', 'enable-30m', 'enable-15m', 'enable-4H', 'enable-1D'];
+await shootAfter(
+  'tab-timeframes',
+  'enable-1m',
+  'buy-lifetime',
+  ...others,
+  'tab-home',
+  'time-stop-again',
+);
+await shootAfter(
+  'tab-timeframes',
+  'alert-hours',
+  'hours-day-0',
+  'hours-day-6',
+  'hours-zone-london',
+);
 
 const sheet = await browser.newPage({ viewport: { width: 1234, height: 876 } });
 await sheet.setContent(`<style>

@@ -13,14 +13,12 @@ export interface ButtonProps extends GuardOptions {
   onPress(): void;
   primary?: boolean;
   disabled?: boolean;
-  /** Shares a row evenly with its siblings. */
-  grow?: boolean;
   /** Shows a spinner in place of the label. */
   busy?: boolean;
   testID?: string;
 }
 
-export function Button({ label, primary, grow, busy, ...touch }: ButtonProps): ReactElement {
+export function Button({ label, primary, busy, ...touch }: ButtonProps): ReactElement {
   const palette = usePalette();
   const reducedMotion = useContext(ReducedMotionContext);
   const [scale] = useState(() => new Animated.Value(1));
@@ -39,7 +37,6 @@ export function Button({ label, primary, grow, busy, ...touch }: ButtonProps): R
       aria-busy={busy}
       onPressIn={() => springTo(0.95)}
       onPressOut={() => springTo(1)}
-      style={grow && styles.grow}
     >
       <Animated.View style={[styles.face, colors, { transform: [{ scale }] }]}>
         <AppText
@@ -61,7 +58,6 @@ export function Button({ label, primary, grow, busy, ...touch }: ButtonProps): R
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
   face: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,4 +1,5 @@
 import { DELIVERY_GRACE_MS, TIME_STOP_ALERT_ID } from '../../core/alertRequest';
+import { delay } from '../../core/delay';
 import type { Timers } from '../../core/everySecond';
 
 const AUDIBLE_LOCK = 'candle-close.audible';
@@ -20,17 +21,16 @@ export async function announceAudible(): Promise<void> {
 export async function claimRing(clock: Timers, key: string, audible: boolean): Promise<boolean> {
   // A page served over plain HTTP has no locks, and so no way to ask the other tabs.
   if (!navigator.locks) return true;
-  const after = (ms: number): Promise<void> => new Promise((done) => clock.setTimer(done, ms));
   if (!audible) {
     const { held = [] } = await navigator.locks.query();
-    if (held.some((lock) => lock.name === AUDIBLE_LOCK)) await after(YIELD_MS);
+    if (held.some((lock) => lock.name === AUDIBLE_LOCK)) await delay(clock, YIELD_MS);
   }
   return new Promise((answer, fail) => {
     navigator.locks
       .request(`candle-close.ring.${key}`, { ifAvailable: true }, (lock) => {
         answer(lock !== null);
         // A thawed tab would ring a Time Stop however late, so that claim is never given up.
-        return lock && (key.startsWith(TIME_STOP_ALERT_ID) ? forever() : after(CLAIM_MS));
+        return lock && (key.startsWith(TIME_STOP_ALERT_ID) ? forever() : delay(clock, CLAIM_MS));
       })
       .catch(fail);
   });

@@ -2,6 +2,7 @@ import { DELIVERY_GRACE_MS } from '../../core/alertRequest';
 import type { AlertRequest } from '../../core/alertRequest';
 import { cancelSteps, WAIT } from '../../core/alertSteps';
 import type { Step } from '../../core/alertSteps';
+import { delay } from '../../core/delay';
 import type { Timers } from '../../core/everySecond';
 import { createStore } from '../store';
 import type { Readable } from '../store';
@@ -107,7 +108,7 @@ export function createAlertSync(
   }
 
   async function take(step: Step): Promise<void> {
-    if (step === WAIT) await new Promise<void>((wake) => clock.setTimer(wake, WAIT_MS));
+    if (step === WAIT) await delay(clock, WAIT_MS);
     for (const old of step.cancel) if (!(await attempt('cancel', old))) return;
     if (step.write) await attempt('write', step.write);
   }
